@@ -1,0 +1,4 @@
+import path from "node:path";
+import { runJob } from "@/dev/run-job";
+
+void runJob(path.join(__dirname, "jobs"));
