@@ -1,0 +1,42 @@
+// The form that WIFI, MECARD and MATMSG share: PREFIX:KEY:value;KEY:value;;
+
+/** Splits at each separator that no backslash escapes. The parts keep their escapes. */
+export function splitUnescaped(text: string, separator: string): string[] {
+	const parts: string[] = [];
+	let start = 0;
+	for (let at = 0; at < text.length; at++) {
+		if (text[at] === "\\") at++;
+		else if (text[at] === separator) {
+			parts.push(text.slice(start, at));
+			start = at + 1;
+		}
+	}
+	return [...parts, text.slice(start)];
+}
+
+/** A backslash before a letter or digit escapes nothing, and is part of the value. */
+export function withoutEscapes(value: string): string {
+	return value.replace(/\\([^a-z0-9])/gi, "$1");
+}
+
+export interface KeyedFields {
+	/** The key's values, still escaped. */
+	written(key: string): string[];
+	all(key: string): string[];
+	first(key: string): string;
+}
+
+export function readKeyedFields(text: string): KeyedFields {
+	const parts = splitUnescaped(text.slice(text.indexOf(":") + 1), ";").map(
+		(part) => part.trimStart(),
+	);
+	const written = (key: string): string[] =>
+		parts
+			.filter(
+				(part) => part.slice(0, key.length + 1).toUpperCase() === `${key}:`,
+			)
+			.map((part) => part.slice(key.length + 1))
+			.filter(Boolean);
+	const all = (key: string): string[] => written(key).map(withoutEscapes);
+	return { written, all, first: (key) => all(key)[0] ?? "" };
+}
