@@ -49,14 +49,12 @@ export async function beginFlow(
 	const nonce = randomToken();
 	try {
 		const url = await client.authorizationUrl(state, nonce);
-		await db
-			.insert(signInFlows)
-			.values({
-				...request,
-				stateHash: sha256(state),
-				nonce,
-				expiresAt: fromNow(FLOW_MINUTES, "minutes"),
-			});
+		await db.insert(signInFlows).values({
+			...request,
+			stateHash: sha256(state),
+			nonce,
+			expiresAt: fromNow(FLOW_MINUTES, "minutes"),
+		});
 		return url;
 	} catch (err) {
 		log.error({ err, provider: request.provider }, "sign-in could not start");

@@ -15,12 +15,10 @@ export async function queueRevocation(
 	{ encryptedAppleToken }: Identity,
 ): Promise<void> {
 	if (!encryptedAppleToken) return;
-	await db
-		.insert(appleRevocations)
-		.values({
-			encryptedToken: encryptedAppleToken,
-			expiresAt: fromNow(REVOCATION_DAYS, "days"),
-		});
+	await db.insert(appleRevocations).values({
+		encryptedToken: encryptedAppleToken,
+		expiresAt: fromNow(REVOCATION_DAYS, "days"),
+	});
 }
 
 /** Books the next try before this one starts, so that no other process takes the same row. */
