@@ -56,6 +56,15 @@ test.each([
 	},
 );
 
+test.each([
+	["T+I+N/A%J", "Tin!?"],
+	["P/N 12", "P/N 12"],
+	["A+B", "A+B"],
+	["+A+B/1", "+A+B/1"],
+])("the Code 39 %s is %s", (raw, text) => {
+	expect(normaliseCode({ symbology: "code39", raw }).raw).toBe(text);
+});
+
 test("a reading with no text or an unknown type is no code", () => {
 	expect(codeFromCamera({ type: "qr", data: null })).toBeNull();
 	expect(codeFromCamera({ type: "unknown", data: "1" })).toBeNull();

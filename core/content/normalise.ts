@@ -1,3 +1,4 @@
+import { expandFullAscii } from "./code39";
 import { withoutGs1Announcement } from "./gs1";
 import { shortenUpcA } from "./retail";
 import { type ScannedCode, SYMBOLOGIES, type Symbology } from "./symbology";
@@ -22,6 +23,8 @@ export function normaliseCode({ symbology, raw }: ScannedCode): ScannedCode {
 			return { symbology, raw: (upcA && shortenUpcA(upcA)) ?? raw };
 		case "codabar":
 			return { symbology, raw: raw.replace(/^[A-D](.+)[A-D]$/i, "$1") };
+		case "code39":
+			return { symbology, raw: expandFullAscii(raw) };
 		case "code128":
 		case "datamatrix":
 		case "qr":
