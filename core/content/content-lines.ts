@@ -15,7 +15,7 @@ const LINE = /^\s*(?:[\w-]+\.)?([\w-]+) ?((?:;(?:"[^"]*"|[^":])*)?):/;
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 
 function unfold(text: string): string[] {
-	const written = text.split(/\r*\n|\r/);
+	const written = text.split(/\r{0,2}\n|\r/);
 	// Generators that indent every line do not mean to fold them.
 	const isIndented = /^[ \t]+END:/i.test(written[written.length - 1]);
 	const lines: string[][] = [];

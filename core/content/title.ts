@@ -5,6 +5,15 @@ import type { Symbology } from "./symbology";
 import type { CardFields, Content, Gs1Fields, TextFields } from "./types";
 
 const LONGEST_TITLE = 80;
+/** About what a list row shows. */
+const LONGEST_HOST = 28;
+
+/** The end of a host says whose it is, so a long one loses its start. */
+function hostTitle(host: string, site: string): string {
+	if (host.length <= LONGEST_HOST) return host;
+	const end = site.slice(1 - LONGEST_TITLE);
+	return host === end || host === `www.${end}` ? end : `…${end}`;
+}
 
 function cardTitle(card: CardFields): string | undefined {
 	return card.name || card.company || card.emails[0] || card.phones[0];
@@ -44,10 +53,7 @@ function textTitle(fields: TextFields): string | undefined {
 function contentTitle({ kind, fields }: Content): string | null | undefined {
 	switch (kind) {
 		case "url":
-			// The end of a host says whose it is, so a long one loses its start.
-			return fields.host && fields.host.length > LONGEST_TITLE
-				? `…${fields.host.slice(1 - LONGEST_TITLE)}`
-				: fields.host;
+			return fields.host && hostTitle(fields.host, fields.site ?? "");
 		case "wifi":
 			return fields.ssid;
 		case "vcard":
@@ -64,12 +70,16 @@ function contentTitle({ kind, fields }: Content): string | null | undefined {
 }
 
 /** One line of at most 80 characters that names a scan, with no password or secret in it. */
-export function scanTitle(raw: string, symbology: Symbology = "qr"): string {
-	const title = contentTitle(previewCode(raw, symbology)) || maskSecrets(raw);
+export function titleOf(content: Content, raw: string): string {
+	const title = contentTitle(content) || maskSecrets(raw);
 	const characters = Array.from(
 		revealInText(title.replace(/\s+/g, " ").trim()),
 	);
 	return characters.length > LONGEST_TITLE
 		? `${characters.slice(0, LONGEST_TITLE - 1).join("")}…`
 		: characters.join("");
+}
+
+export function scanTitle(raw: string, symbology: Symbology = "qr"): string {
+	return titleOf(previewCode(raw, symbology), raw);
 }

@@ -2,6 +2,7 @@ const HIDDEN =
 	/[\p{Cc}\p{Default_Ignorable_Code_Point}\u2028\u2029\u2800\ufff9-\ufffb]/gu;
 /** Joiners and variation selectors are ordinary spelling in Persian, Hindi and emoji. */
 const SPELLING = "\u200c\u200d\ufe0e\ufe0f";
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const LAYOUT = "\t\n\r";
 
 export function hiddenCharactersIn(text: string): string[] {
@@ -30,4 +31,14 @@ export function revealInText(text: string): string {
 			? character
 			: marker(character),
 	);
+}
+
+/**
+ * The pieces of an address, ready to show. Arabic or Hebrew on both sides of a slash or dot would
+ * swap places, and pass a path off as the host, so each separator is pinned left to right.
+ */
+export function inReadingOrder(pieces: string[]): string[] {
+	const revealed = pieces.map(revealAll);
+	if (!RIGHT_TO_LEFT.test(revealed.join(""))) return revealed;
+	return revealed.map((piece) => piece.replace(/[./:@?#&=]+/g, "\u200e$&"));
 }

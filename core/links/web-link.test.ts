@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { revealAll, revealInText } from "./hidden-characters";
+import { inReadingOrder, revealAll, revealInText } from "./hidden-characters";
 import { checkWebLink } from "./web-link";
 import { WELL_KNOWN_DOMAINS } from "./well-known";
 
@@ -103,6 +103,17 @@ test("hidden characters are written out", () => {
 	expect(revealInText("a\u202eb\nc\u200cd\u001d")).toBe(
 		"a‹U+202E›b\nc\u200cd‹GS›",
 	);
+});
+
+test("right-to-left parts of an address keep their places", () => {
+	expect(inReadingOrder(["https://", "a.example"])).toEqual([
+		"https://",
+		"a.example",
+	]);
+	expect(inReadingOrder(["موقع.مصر", "/بنك"])).toEqual([
+		"موقع\u200e.مصر",
+		"\u200e/بنك",
+	]);
 });
 
 test("the link is never cut, and the address that opens has the host that was shown", () => {
