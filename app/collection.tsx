@@ -1,0 +1,133 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Folder from "lucide-react-native/icons/folder";
+import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
+import Trash from "lucide-react-native/icons/trash";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CollectionNameForm } from "@/components/collections/CollectionNameForm";
+import { ItemList } from "@/components/library/ItemList";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Header } from "@/components/ui/Header";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { Sheet } from "@/components/ui/Sheet";
+import type { ScreenProps } from "@/config/routes";
+import {
+	deleteCollection,
+	listCollectionItems,
+	renameCollection,
+} from "@/db/collections";
+import { useAction } from "@/hooks/useAction";
+import { useCollections, useSetMembership } from "@/hooks/useCollections";
+import { useLibrary } from "@/hooks/useLibrary";
+import { usePagedList } from "@/hooks/usePagedList";
+import { ask } from "@/stores/overlays";
+
+export function CollectionScreen({
+	route,
+	navigation,
+}: ScreenProps<"collection">): ReactNode {
+	const { id } = route.params;
+	const { t } = useTranslation();
+	const { db } = useLibrary();
+	const name =
+		useCollections().data?.find((collection) => collection.id === id)?.name ??
+		"";
+	const list = usePagedList(["collection", id], (orm, page) =>
+		listCollectionItems(orm, id, page),
+	);
+	const setMembership = useSetMembership();
+	const [sheet, setSheet] = useState<"menu" | "rename" | null>(null);
+	const closeSheet = (): void => setSheet(null);
+
+	const remove = useAction(async () => {
+		closeSheet();
+		const confirmed = await ask({
+			title: t("collections.delete_title"),
+			message: t("collections.delete_message"),
+			confirmLabel: t("common.delete"),
+			destructive: true,
+		});
+		if (!confirmed) return;
+		await db.erase((orm) => deleteCollection(orm, id));
+		navigation.goBack();
+	});
+
+	return (
+		<Screen
+			scroll={false}
+			header={
+				<Header
+					title={name}
+					end={
+						<IconButton
+							icon={Ellipsis}
+							label={t("common.more")}
+							onPress={() => setSheet("menu")}
+						/>
+					}
+				/>
+			}
+			footer={
+				<Button
+					icon={Plus}
+					label={t("collections.add_items")}
+					onPress={() => navigation.navigate("collection_items", { id })}
+				/>
+			}
+		>
+			<ItemList
+				list={list}
+				empty={
+					<EmptyState
+						icon={Folder}
+						title={t("collections.empty_title")}
+						message={t("collections.empty_message")}
+					/>
+				}
+				accessoryFor={(item) => (
+					<IconButton
+						icon={X}
+						color="muted"
+						label={t("collections.remove_item")}
+						style={{ marginEnd: -12 }}
+						onPress={() =>
+							setMembership({ collectionId: id, item, isMember: false })
+						}
+					/>
+				)}
+			/>
+			<Sheet open={sheet === "menu"} onClose={closeSheet} title={name}>
+				<View>
+					<ActionRow
+						icon={Pencil}
+						label={t("common.rename")}
+						onPress={() => setSheet("rename")}
+					/>
+					<ActionRow
+						icon={Trash}
+						color="danger"
+						label={t("common.delete")}
+						onPress={remove.run}
+					/>
+				</View>
+			</Sheet>
+			<Sheet
+				open={sheet === "rename"}
+				onClose={closeSheet}
+				title={t("common.rename")}
+			>
+				<CollectionNameForm
+					initialName={name}
+					store={(orm, newName) => renameCollection(orm, id, newName)}
+					onSaved={closeSheet}
+				/>
+			</Sheet>
+		</Screen>
+	);
+}

@@ -1,0 +1,103 @@
+import {
+	DarkTheme,
+	NavigationContainer,
+	type Theme,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { PortalHost } from "@rn-primitives/portal";
+import type { ReactNode } from "react";
+import { CollectionPicker } from "@/components/collections/CollectionPicker";
+import { QuestionDialog } from "@/components/ui/QuestionDialog";
+import { SHEET_HOST } from "@/components/ui/Sheet";
+import { Toast } from "@/components/ui/Toast";
+import type { StackRoutes } from "@/config/routes";
+import { colors } from "@/constants/theme";
+import { useEntitlementCheck } from "@/hooks/useEntitlementCheck";
+import { useIsRightToLeft } from "@/hooks/useLanguage";
+import { LibraryContext } from "@/hooks/useLibrary";
+import { useDevice } from "@/stores/device";
+import { useSession } from "@/stores/session";
+import { CollectionScreen } from "./collection";
+import { CollectionItemsScreen } from "./collection-items";
+import { EmailCodeScreen } from "./email-code";
+import { EmailSignInScreen } from "./email-sign-in";
+import { HomeTabs } from "./home-tabs";
+import { LanguageScreen } from "./language";
+import { PaywallScreen } from "./paywall";
+import { SettingsScreen } from "./settings";
+import { SignInScreen } from "./sign-in";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME: Theme = {
+	...DarkTheme,
+	colors: {
+		...DarkTheme.colors,
+		background: colors.page,
+		card: colors.card,
+		border: colors.card,
+		primary: colors.link,
+	},
+};
+
+/** Holds only the screens that this session may see, so that neither Back nor a link reaches another. */
+export function RootNavigator(): ReactNode {
+	const session = useSession();
+	const hasLanguage = useDevice((device) => device.language !== null);
+	const direction = useIsRightToLeft() ? "rtl" : "ltr";
+	useEntitlementCheck();
+
+	const library = "library" in session ? session.library : null;
+	const isSignedOut = session.status === "signed_out";
+	const isSignedIn = session.status === "signed_in";
+	const isEntitled = isSignedIn && session.entitled;
+
+	return (
+		<LibraryContext
+			key={`${session.status} ${library?.accountId}`}
+			value={library}
+		>
+			<NavigationContainer
+				theme={THEME}
+				direction={direction}
+				documentTitle={{ enabled: false }}
+			>
+				<Stack.Navigator screenOptions={{ headerShown: false }}>
+					{isSignedOut && !hasLanguage && (
+						<Stack.Screen name="first_language" component={LanguageScreen} />
+					)}
+					{isSignedOut && hasLanguage && (
+						<>
+							<Stack.Screen name="sign_in" component={SignInScreen} />
+							<Stack.Screen
+								name="email_sign_in"
+								component={EmailSignInScreen}
+							/>
+							<Stack.Screen name="email_code" component={EmailCodeScreen} />
+							<Stack.Screen name="language" component={LanguageScreen} />
+						</>
+					)}
+					{isSignedIn && !isEntitled && (
+						<Stack.Screen name="paywall" component={PaywallScreen} />
+					)}
+					{isEntitled && (
+						<>
+							<Stack.Screen name="home" component={HomeTabs} />
+							<Stack.Screen name="collection" component={CollectionScreen} />
+							<Stack.Screen
+								name="collection_items"
+								component={CollectionItemsScreen}
+							/>
+							<Stack.Screen name="settings" component={SettingsScreen} />
+							<Stack.Screen name="language" component={LanguageScreen} />
+						</>
+					)}
+				</Stack.Navigator>
+				{isEntitled && <CollectionPicker />}
+				<PortalHost name={SHEET_HOST} />
+				<Toast />
+				<QuestionDialog />
+			</NavigationContainer>
+		</LibraryContext>
+	);
+}

@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type ScanMode = "code" | "card" | "document";
+
+export type TabRoutes = {
+	scan: { mode: ScanMode } | undefined;
+	create: undefined;
+	library: undefined;
+	assistant: undefined;
+	profile: undefined;
+};
+
+export type StackRoutes = {
+	first_language: undefined;
+	language: undefined;
+	sign_in: undefined;
+	email_sign_in: undefined;
+	email_code: { email: string };
+	paywall: undefined;
+	delete_account: undefined;
+	left_behind: undefined;
+
+	home: NavigatorScreenParams<TabRoutes> | undefined;
+	collection: { id: string };
+	collection_items: { id: string };
+	settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+	NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+	namespace ReactNavigation {
+		interface RootParamList extends StackRoutes {}
+	}
+}

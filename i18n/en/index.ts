@@ -1,0 +1,23 @@
+import { camera } from "./camera";
+import { collections } from "./collections";
+import { common } from "./common";
+import { deletion } from "./deletion";
+import { library } from "./library";
+import { paywall } from "./paywall";
+import { problems } from "./problems";
+import { profile } from "./profile";
+import { settings } from "./settings";
+import { signIn } from "./sign-in";
+
+export const strings = {
+	camera,
+	collections,
+	common,
+	deletion,
+	library,
+	paywall,
+	problems,
+	profile,
+	settings,
+	sign_in: signIn,
+};

@@ -1,0 +1,50 @@
+export const library = {
+	search: "Search",
+	clear_search: "Clear search",
+	segments: {
+		scan: "History",
+		contact: "Contacts",
+		document: "Documents",
+		code: "Codes",
+		collection: "Collections",
+	},
+	today: "Today",
+	yesterday: "Yesterday",
+	filters: "Filters",
+	type: "Type",
+	all_types: "All",
+	date: "Date",
+	periods: {
+		any: "Any time",
+		today: "Today",
+		week: "Last 7 days",
+		month: "Last 30 days",
+		year: "Last 12 months",
+	},
+	favourites_only: "Favourites only",
+	no_matches_title: "Nothing matches",
+	no_matches_message: "Try fewer words or other filters.",
+	show_everything: "Show everything",
+	empty: {
+		scan: {
+			title: "No scans yet",
+			message: "Every code you scan is kept here.",
+			action: "Scan a code",
+		},
+		contact: {
+			title: "No contacts yet",
+			message: "Photograph a business card and it becomes a contact.",
+			action: "Scan a card",
+		},
+		document: {
+			title: "No documents yet",
+			message: "Turn paper into a clean PDF.",
+			action: "Scan a document",
+		},
+		code: {
+			title: "No codes yet",
+			message: "Design a QR code for a link, your Wi-Fi or your contact card.",
+			action: "Create a code",
+		},
+	},
+};

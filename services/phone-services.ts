@@ -1,0 +1,14 @@
+import { phoneDirection } from "./direction/phone-direction";
+import { phoneFiles } from "./files/phone-files";
+import { phoneKeychain } from "./keychain/phone-keychain";
+import type { Services } from "./services";
+import { phoneSharing } from "./sharing/phone-sharing";
+import { phoneSqlite } from "./sqlite/phone-sqlite";
+
+export const phoneServices: Omit<Services, "backend" | "billing"> = {
+	direction: phoneDirection,
+	files: phoneFiles,
+	keychain: phoneKeychain,
+	sharing: phoneSharing,
+	sqlite: phoneSqlite,
+};

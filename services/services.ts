@@ -1,0 +1,19 @@
+import type { Backend } from "./backend/backend";
+import type { BillingService } from "./billing/billing";
+import type { DirectionService } from "./direction/direction";
+import type { FileService } from "./files/files";
+import type { Keychain } from "./keychain/keychain";
+import type { SharingService } from "./sharing/sharing";
+import type { SqliteService } from "./sqlite/sqlite";
+
+/** All that differs between a phone and a browser. An entry builds it and hands it to `<App>`. */
+export interface Services {
+	backend: Backend;
+	/** Null until a store is handed in. */
+	billing: BillingService | null;
+	direction: DirectionService;
+	files: FileService;
+	keychain: Keychain;
+	sharing: SharingService;
+	sqlite: SqliteService;
+}

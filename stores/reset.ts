@@ -1,0 +1,11 @@
+import type { StoreApi } from "zustand";
+import { useOverlays } from "./overlays";
+
+function reset<State>(store: StoreApi<State>): void {
+	store.setState(store.getInitialState(), true);
+}
+
+/** Empties every in-memory store that can hold an account's content. */
+export function resetAccountStores(): void {
+	reset(useOverlays);
+}

@@ -1,0 +1,11 @@
+export type TaskQueue = <T>(task: () => Promise<T>) => Promise<T>;
+
+/** Runs tasks one after another. A task that fails does not stop the next. */
+export function createTaskQueue(): TaskQueue {
+	let last: Promise<unknown> = Promise.resolve();
+	return (task) => {
+		const result = last.then(task);
+		last = result.catch(() => undefined);
+		return result;
+	};
+}
