@@ -4,6 +4,7 @@ import express, { type Express } from "express";
 import helmet from "helmet";
 import { accountRoutes } from "./accounts/routes";
 import { authRoutes, providerRoutes } from "./auth/routes";
+import { cardRoutes } from "./cards/routes";
 import type { Context } from "./context";
 import { deletionPageRoutes } from "./deletion/routes";
 import { errorHandler, sendErrorReply } from "./http/error-handler";
@@ -54,6 +55,7 @@ export function createApp(context: Context): Express {
 	});
 	app.use(authRoutes(context));
 	app.use(accountRoutes(context));
+	app.use(cardRoutes(context));
 	app.use(() => {
 		throw new Refusal("not_found");
 	});

@@ -1,7 +1,7 @@
 import type { RequestHandler } from "express";
 import { type DestinationStream, type Logger, pino } from "pino";
 
-type LoggedError = {
+export type LoggedError = {
 	type: string;
 	code?: unknown;
 	frames?: string[];
@@ -9,7 +9,7 @@ type LoggedError = {
 };
 
 /** By allow-list: messages quote query parameters, mail addresses and providers' replies. */
-function describeError(error: unknown): LoggedError {
+export function describeError(error: unknown): LoggedError {
 	if (!(error instanceof Error)) return { type: typeof error };
 	return {
 		type: error.constructor.name,

@@ -2,6 +2,7 @@ import type { DestinationStream } from "pino";
 import { createApp } from "./app";
 import { createMailer } from "./auth/mailer";
 import { createProviders } from "./auth/providers";
+import { createCardReader } from "./cards/card-reader";
 import type { Context } from "./context";
 import { openDatabase } from "./database/connect";
 import { sweepExpiredRows } from "./database/sweep";
@@ -10,6 +11,7 @@ import type { ProofChecker } from "./entitlements/proof-checker";
 import { listen } from "./http/listen";
 import { createLimits } from "./limits/limits";
 import { createLog } from "./log";
+import { createModelClient } from "./model/model-client";
 import { createVault } from "./secrets";
 import type { Settings } from "./settings";
 
@@ -47,6 +49,7 @@ export async function startServer({
 		settings.DATABASE_POOL_SIZE,
 	);
 	const vault = createVault(settings.SECRET_KEY);
+	const model = createModelClient(settings);
 	const context: Context = {
 		settings,
 		log,
@@ -54,6 +57,13 @@ export async function startServer({
 		vault,
 		limits: createLimits(db, settings, vault),
 		providers: createProviders(settings),
+		cardReader: createCardReader({
+			log,
+			model,
+			readers: settings.CARD_READERS,
+			queueLength: settings.CARD_QUEUE_LENGTH,
+		}),
+		model,
 		mailer: createMailer(settings),
 		proofChecker,
 	};
@@ -74,6 +84,7 @@ export async function startServer({
 		async stop(graceMs) {
 			clearInterval(upkeepTimer);
 			await Promise.all([listener.close(graceMs), upkeep]);
+			context.cardReader.stop();
 			await db.$client.end();
 			log.info("stopped");
 		},
