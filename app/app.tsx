@@ -14,6 +14,7 @@ import { watchNetwork } from "@/config/network";
 import { queryClient } from "@/config/query-client";
 import { launch } from "@/flows/launch";
 import { ServicesContext, useServices } from "@/hooks/useServices";
+import { DecoderHost } from "@/services/decoder/DecoderHost";
 import type { Services } from "@/services/services";
 import { CrashScreen } from "./crash";
 import { RootNavigator } from "./root-navigator";
@@ -47,6 +48,7 @@ export function App({ services }: { services: Services }): ReactNode {
 								<StatusBar style="light" />
 								<ErrorBoundary FallbackComponent={CrashScreen}>
 									<LaunchedApp />
+									<DecoderHost />
 								</ErrorBoundary>
 							</KeyboardDismissArea>
 						</KeyboardProvider>

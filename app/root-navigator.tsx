@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { PortalHost } from "@rn-primitives/portal";
 import type { ReactNode } from "react";
 import { CollectionPicker } from "@/components/collections/CollectionPicker";
+import { ResultSheet } from "@/components/result/ResultSheet";
 import { QuestionDialog } from "@/components/ui/QuestionDialog";
 import { SHEET_HOST } from "@/components/ui/Sheet";
 import { Toast } from "@/components/ui/Toast";
@@ -93,6 +94,7 @@ export function RootNavigator(): ReactNode {
 						</>
 					)}
 				</Stack.Navigator>
+				{isEntitled && <ResultSheet />}
 				{isEntitled && <CollectionPicker />}
 				<PortalHost name={SHEET_HOST} />
 				<Toast />

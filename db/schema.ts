@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { CODE_TYPES, ITEM_KINDS, SCAN_KINDS } from "@/contract/items";
+import { SYMBOLOGIES } from "@/core/content/symbology";
 import type { AchievementKey } from "@/core/progress/achievements";
 
 // Paths are relative to the account's folder, which moves when iOS updates the app.
@@ -18,7 +19,7 @@ const listedColumns = {
 export const scans = sqliteTable("scans", {
 	...listedColumns,
 	kind: text({ enum: SCAN_KINDS }).notNull(),
-	symbology: text().notNull(),
+	symbology: text({ enum: SYMBOLOGIES }).notNull(),
 	/** Kept as JSON because a code can hold NUL, where SQLite's drivers cut plain text short. */
 	raw: text(JSON_TEXT).$type<string>().notNull(),
 	source: text({ enum: ["camera", "photo"] }).notNull(),

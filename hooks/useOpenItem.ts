@@ -1,10 +1,15 @@
 import type { ItemRef } from "@/contract/items";
+import { openScan } from "@/flows/scans/manage-scan";
+import { useAction } from "./useAction";
+import { useLibrary } from "./useLibrary";
 
 export function useOpenItem(): (item: ItemRef) => void {
-	return ({ kind }) => {
+	const library = useLibrary();
+	const showScan = useAction((id: string) => openScan(library, id));
+	return ({ kind, id }) => {
 		switch (kind) {
 			case "scan":
-				return;
+				return showScan.run(id);
 
 			case "contact":
 				return;

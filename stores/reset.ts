@@ -1,5 +1,6 @@
 import type { StoreApi } from "zustand";
 import { useOverlays } from "./overlays";
+import { useShownScan } from "./shown-scan";
 
 function reset<State>(store: StoreApi<State>): void {
 	store.setState(store.getInitialState(), true);
@@ -8,4 +9,5 @@ function reset<State>(store: StoreApi<State>): void {
 /** Empties every in-memory store that can hold an account's content. */
 export function resetAccountStores(): void {
 	reset(useOverlays);
+	reset(useShownScan);
 }

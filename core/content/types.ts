@@ -2,17 +2,6 @@ import type { Level, Reason, Warning } from "@/core/links/reasons";
 import type { LinkFields } from "@/core/links/web-link";
 import type { Symbology } from "./symbology";
 
-export const SCAN_KINDS = [
-	"url",
-	"text",
-	"wifi",
-	"vcard",
-	"email",
-	"phone",
-	"product",
-] as const;
-export type ScanKind = (typeof SCAN_KINDS)[number];
-
 export interface WifiFields {
 	ssid: string;
 	password: string;

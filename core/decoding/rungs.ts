@@ -121,6 +121,17 @@ export const RUNGS: Rung[] = [
 			return [{ ...view, only: "square" }, filtered(view, inverted)];
 		},
 	},
+	{
+		views: (search) =>
+			search.strips(2 * STRIP_ROWS).flatMap((strip) => {
+				const even = filtered(strip, (gray) => withLocalContrast(gray, 16));
+				return [
+					even,
+					filtered(even, (gray) => sharpened(gray, 2, 3)),
+					filtered(even, inverted),
+				];
+			}),
+	},
 	{ views: (search) => search.strips(16, 800).slice(0, 2), read: fitRows },
 	{
 		views: (search) =>

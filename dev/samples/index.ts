@@ -1,7 +1,11 @@
+import { CODE_SAMPLES } from "./codes";
+
 /** Draws a picture for the stand-in camera, as SVG text or as an image file's bytes. */
 export type DrawSample = () => Promise<string | Buffer>;
 
-export const SAMPLES: Record<string, DrawSample> = {};
+export const SAMPLES: Record<string, DrawSample> = {
+	...CODE_SAMPLES,
+};
 
 export function sampleAddress(name: string): string {
 	return `/generated/samples/${name}.jpg`;

@@ -6,6 +6,8 @@ import { library } from "./library";
 import { paywall } from "./paywall";
 import { problems } from "./problems";
 import { profile } from "./profile";
+import { result } from "./result";
+import { scan } from "./scan";
 import { settings } from "./settings";
 import { signIn } from "./sign-in";
 
@@ -18,6 +20,8 @@ export const strings = {
 	paywall,
 	problems,
 	profile,
+	result,
+	scan,
 	settings,
 	sign_in: signIn,
 };

@@ -38,8 +38,14 @@ export function likelyEnds(
 			const drop =
 				darkestPaper - firstBar - (Math.max(...paper) - darkestPaper);
 			// The edge of a label falls too, but does not rise again.
-			const rise = Math.max(...ahead.slice(3 * unit)) - firstBar;
-			return { x, score: Math.min(drop, 2 * rise) };
+			const rise = Math.max(
+				...ahead.map(
+					(value, at) => value - Math.min(...ahead.slice(0, at + 1)),
+				),
+			);
+			// A wide gap inside the symbol looks the same from close by, but not from further back.
+			const wideDrop = Math.min(...stretch(x, -9, -2)) - firstBar;
+			return { x, score: Math.min(drop + Math.max(0, wideDrop) / 2, 4 * rise) };
 		})
 		.filter(({ score }) => score > 0)
 		.sort((a, b) => b.score - a.score)

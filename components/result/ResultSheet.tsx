@@ -1,0 +1,66 @@
+import { type ReactNode, useEffect, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/ui/Notice";
+import { Sheet } from "@/components/ui/Sheet";
+import { previewCode } from "@/core/content/preview";
+import type { ScanRecord } from "@/db/schema";
+import { showScan, useShownScan } from "@/stores/shown-scan";
+import { ContentCard } from "./ContentCard";
+import { LinkCard } from "./LinkCard";
+import { reasonLook } from "./labels";
+import { MainAction } from "./MainAction";
+import { ResultActions } from "./ResultActions";
+import { ResultHeader } from "./ResultHeader";
+import { useWarningWords } from "./useWarningWords";
+
+const close = (): void => showScan(null);
+
+function Result({
+	scan,
+	isNew,
+}: {
+	scan: ScanRecord;
+	isNew: boolean;
+}): ReactNode {
+	const wordsFor = useWarningWords();
+	const preview = useMemo(
+		() => previewCode(scan.raw, scan.symbology),
+		[scan.raw, scan.symbology],
+	);
+	return (
+		<>
+			<ResultHeader scan={scan} content={preview} isNew={isNew} />
+			{preview.kind === "url" ? (
+				<LinkCard link={preview.fields} />
+			) : (
+				<ContentCard raw={scan.raw} preview={preview} />
+			)}
+			{preview.warnings.map((warning) => (
+				<Notice
+					key={warning.reason}
+					{...reasonLook(warning.reason)}
+					{...wordsFor(warning)}
+				/>
+			))}
+			<MainAction preview={preview} />
+			<ResultActions scan={scan} />
+		</>
+	);
+}
+
+/** The sheet that `showScan` opens. It says what a code will do, and does nothing by itself. */
+export function ResultSheet(): ReactNode {
+	const { t } = useTranslation();
+	const { scan, isNew } = useShownScan();
+	useEffect(() => close, []);
+	return (
+		<Sheet
+			open={scan !== null}
+			onClose={close}
+			title={t("result.title")}
+			hideTitle
+		>
+			{scan && <Result key={scan.id} scan={scan} isNew={isNew} />}
+		</Sheet>
+	);
+}
