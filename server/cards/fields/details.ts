@@ -50,6 +50,25 @@ function isLabel(text: string): boolean {
 	);
 }
 
+/** Widely spaced groups of one number's digits are found as lines of their own. */
+function withDigitGroupsJoined(lines: TextLine[]): TextLine[] {
+	const isGroup = ({ text }: TextLine): boolean =>
+		/^[\d +()-]+$/.test(text) && digitCount(text) < 7;
+	const joined: TextLine[] = [];
+	for (const line of lines.toSorted((a, b) => a.left - b.left)) {
+		const start = joined.find(
+			(other) => isGroup(other) && isGroup(line) && isAfter(line, other, 1),
+		);
+		if (start)
+			Object.assign(start, {
+				text: `${start.text} ${line.text}`,
+				right: line.right,
+			});
+		else joined.push({ ...line });
+	}
+	return joined;
+}
+
 /** A label in a column of its own is found as a line of its own. */
 function withLabelsAttached(lines: TextLine[]): TextLine[] {
 	const result = new Set(lines);
@@ -91,7 +110,7 @@ function kindOfNumber(
 	// "CEP" is a postcode in Brazil and a mobile in Turkey, and 〒 is often read as T.
 	const amidText =
 		!isLabel(nearLabel) ||
-		/cep/i.test(label) ||
+		/cep|〒/i.test(label) ||
 		/\p{L}{3}/u.test(line.replace(label, ""));
 	if (
 		LOOKALIKE.test(number) &&
@@ -189,7 +208,7 @@ function takeDetails(line: TextLine, details: Details): void {
 /** Takes out what has a fixed shape: phones, e-mail addresses and web sites. Fax numbers are dropped. */
 export function findDetails(lines: TextLine[]): Details {
 	const details: Details = { phones: [], emails: [], sites: [], rest: [] };
-	const normalised = lines.map((line) => ({
+	const normalised = withDigitGroupsJoined(lines).map((line) => ({
 		...line,
 		text: withAsciiDigits(
 			line.text.replace(/[！-～㈜㈱ﬀ-ﬄ]/g, (wide) => wide.normalize("NFKC")),

@@ -74,7 +74,10 @@ function mayContinue(first: TextLine, next: TextLine): boolean {
 	)
 		return false;
 	if (runsOn(first, next)) return sizeRatio(first, next) < 2.5;
-	return sizeRatio(first, next) < 1.2 && !soundsLikeSlogan(next.text);
+	const isShort = joinWrapped([first, next]).split(" ").length <= 5;
+	return (
+		isShort && sizeRatio(first, next) < 1.2 && !soundsLikeSlogan(next.text)
+	);
 }
 
 /** Every line, and every run of two or three that may have wrapped. */

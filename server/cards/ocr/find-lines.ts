@@ -102,6 +102,34 @@ async function detect(
 	return boxes;
 }
 
+/** The detector finds the words of a large line one by one. */
+function joinWords(boxes: Box[], angle: number): Box[] {
+	const placeOf = (box: Box): Point =>
+		pointOf({ x: 0, y: 0, angle: -angle }, box.x, box.y);
+	const lines: Box[] = [];
+	for (const box of boxes.toSorted((a, b) => placeOf(a)[0] - placeOf(b)[0])) {
+		const [x, y] = placeOf(box);
+		const index = lines.findIndex((line) => {
+			const [lineX, lineY] = placeOf(line);
+			const height = Math.min(line.height, box.height);
+			const gap = x - lineX - (line.width + box.width) / 2;
+			const areWords = [line, box].every(
+				({ width }) => width > 1.3 * height && width < 7 * height,
+			);
+			return (
+				areWords &&
+				gap < 0.3 * height &&
+				Math.abs(y - lineY) < 0.35 * height &&
+				Math.max(line.height, box.height) < 1.6 * height
+			);
+		});
+		if (index < 0) lines.push(box);
+		else
+			lines[index] = boxAround([lines[index], box].flatMap(cornersOf), angle);
+	}
+	return lines;
+}
+
 /** Angles are doubled for the mean, since a line reads the same to the detector upside down. */
 function commonAngle(lines: Box[]): number {
 	const total = (part: (angle: number) => number): number =>
@@ -138,6 +166,9 @@ export async function findLines(
 	};
 	return {
 		angle: text.angle,
-		boxes: await detect(detector, picture, region, FINE_PIXELS),
+		boxes: joinWords(
+			await detect(detector, picture, region, FINE_PIXELS),
+			text.angle,
+		),
 	};
 }

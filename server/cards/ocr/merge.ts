@@ -19,7 +19,7 @@ function settle(paddle: Piece[], tesseract: Piece[], atEdge: boolean): Piece[] {
 	const sureness = confidenceOf(tesseract);
 	// Paddle skips icons and logos, which Tesseract takes for letters.
 	if (paddle.length === 0)
-		return sureness > (ACCENTED.test(textOf(tesseract)) ? 0.5 : 0.8) && !atEdge
+		return sureness > (ACCENTED.test(textOf(tesseract)) ? 0.5 : 0.88) && !atEdge
 			? tesseract
 			: [];
 	if (ACCENTED.test(textOf(tesseract)) && sureness > 0.3) return tesseract;
@@ -77,7 +77,7 @@ export function mergeLatin(paddle: Piece[], words: Piece[]): string {
 }
 
 /** The numbers and Latin words that Paddle is sure of, amid a script that it cannot read. */
-function sureRuns(paddle: Piece[]): Piece[] {
+export function sureRuns(paddle: Piece[]): Piece[] {
 	const runs: Piece[][] = [[]];
 	for (const piece of paddle) {
 		const last = runs[runs.length - 1].at(-1);

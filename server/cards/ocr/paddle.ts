@@ -1,4 +1,5 @@
 import { type Bitmap, type Box, cutOut } from "./bitmap";
+import { gapsBefore } from "./ink";
 import type { PaddleModels } from "./paddle-models";
 import type { Piece } from "./piece";
 
@@ -16,6 +17,28 @@ export function cutStrip(picture: Bitmap, box: Box): Bitmap {
 		Math.max(16, Math.min(MAX_STRIP_WIDTH, width)),
 		STRIP_HEIGHT,
 	);
+}
+
+/** The recogniser both drops and invents spaces; the paper between the letters tells. */
+function withSpacesChecked(strip: Bitmap, characters: Piece[]): Piece[] {
+	const gaps = gapsBefore(strip, characters);
+	const usual = gaps.toSorted((a, b) => a - b)[Math.floor(gaps.length / 2)];
+	return characters.map((piece, index) => {
+		// Punctuation and the digit 1 leave wide gaps by themselves.
+		const narrow = /[^\p{L}02-9]/u.test(
+			piece.text + (characters[index - 1]?.text ?? ""),
+		);
+		const wide = !narrow && gaps[index] >= 1.5 * usual + 6;
+		const inLowerCaseWord = /^[a-z]{2}$/.test(
+			characters[index - 1]?.text + piece.text,
+		);
+		return {
+			...piece,
+			spaced: inLowerCaseWord
+				? piece.spaced && gaps[index] > usual + 2
+				: piece.spaced || wide,
+		};
+	});
 }
 
 /** Reads a strip's characters by greedy CTC decoding. */
@@ -60,5 +83,5 @@ export async function readWithPaddle(
 		}
 		previous = best;
 	}
-	return characters;
+	return withSpacesChecked(strip, characters);
 }

@@ -3,7 +3,7 @@ import type { TextLine } from "../fields/layout";
 import { type Bitmap, type Box, pointOf } from "./bitmap";
 import { findLines } from "./find-lines";
 import { likelyLanguages } from "./language-hints";
-import { mergeLatin, mergeOtherScript } from "./merge";
+import { mergeLatin, mergeOtherScript, sureRuns } from "./merge";
 import { cutStrip, readWithPaddle } from "./paddle";
 import type { PaddleModels } from "./paddle-models";
 import { confidenceOf, type Piece, textOf } from "./piece";
@@ -87,7 +87,35 @@ async function readLatinWords(
 	return best;
 }
 
+/** Paddle loses numbers amid long foreign text, so it reads again with that text blanked out. */
+async function charactersAmid(
+	models: PaddleModels,
+	{ strip, characters }: Draft,
+	words: Piece[],
+	ownWords: Piece[],
+): Promise<Piece[]> {
+	const runs = sureRuns(characters);
+	const lost = words.some(
+		(word) =>
+			/\d/.test(word.text) &&
+			word.confidence < 0.85 &&
+			!runs.some((run) => run.left < word.right && run.right > word.left),
+	);
+	if (!lost) return characters;
+	const data = strip.data.map((value, at) => {
+		const x = Math.floor(at / 3) % strip.width;
+		return ownWords.some((word) => x >= word.left && x <= word.right)
+			? strip.data[at % (strip.width * 3)]
+			: value;
+	});
+	const again = await readWithPaddle(models, { ...strip, data });
+	return textOf(sureRuns(again)).length > textOf(runs).length
+		? again
+		: characters;
+}
+
 async function finishLine(
+	models: PaddleModels,
 	draft: Draft,
 	{ latin, other }: Languages,
 ): Promise<Reading> {
@@ -118,7 +146,7 @@ async function finishLine(
 		if (ownWords.length > 0 && !paddleIsSurer) {
 			return {
 				text: mergeOtherScript(
-					characters,
+					await charactersAmid(models, draft, words, ownWords),
 					words,
 					OTHER_SCRIPTS[other],
 					other === "ar",
@@ -165,7 +193,7 @@ export async function readText(
 		const { box } = draft;
 		const [x, y] = pointOf({ x: 0, y: 0, angle: -angle - turn }, box.x, box.y);
 		lines.push({
-			...(await finishLine(draft, languages)),
+			...(await finishLine(models, draft, languages)),
 			left: x - box.width / 2,
 			right: x + box.width / 2,
 			y,

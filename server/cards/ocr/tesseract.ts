@@ -3,8 +3,10 @@ import sharp from "sharp";
 import { createWorker, type Line, OEM, PSM, type Worker } from "tesseract.js";
 import type { Language } from "@/contract/languages";
 import { withoutFormatMarks } from "@/contract/typed-text";
-import type { Bitmap } from "./bitmap";
-import type { Piece } from "./piece";
+import { CJK } from "../vocabulary/words";
+import { type Bitmap, cutOut } from "./bitmap";
+import { blackOnWhite } from "./ink";
+import { confidenceOf, type Piece } from "./piece";
 
 /** Paddle reads Chinese by itself. */
 export type TesseractLanguage = Exclude<Language, "zh">;
@@ -29,6 +31,14 @@ const DATA_NAMES: Record<TesseractLanguage, string> = {
 const MAX_WORKERS = 6;
 const MARGIN = 12;
 
+type Attempt = { mode: PSM; stretch: number };
+
+/** Wide Arabic faces read better when narrowed, or without the layout step, which cuts their words. */
+const ARABIC_RETRIES: Attempt[] = [
+	{ mode: PSM.SINGLE_LINE, stretch: 0.72 },
+	{ mode: PSM.RAW_LINE, stretch: 1 },
+];
+
 /** In order of last use. */
 const workers = new Map<TesseractLanguage, Worker>();
 
@@ -40,7 +50,6 @@ async function startWorker(language: TesseractLanguage): Promise<Worker> {
 		cacheMethod: "none",
 	});
 	await worker.setParameters({
-		tessedit_pageseg_mode: PSM.SINGLE_LINE,
 		tessedit_do_invert: "0",
 		preserve_interword_spaces: "1",
 		user_defined_dpi: "300",
@@ -61,23 +70,9 @@ async function workerFor(language: TesseractLanguage): Promise<Worker> {
 }
 
 /** Tesseract wants black on white, with a margin. */
-async function blackOnWhite({ data, width, height }: Bitmap): Promise<Buffer> {
-	const grey = await sharp(data, { raw: { width, height, channels: 3 } })
-		.greyscale()
-		.raw()
-		.toBuffer();
-	const sorted = grey.toSorted();
-	const level = (share: number): number =>
-		sorted[Math.floor(share * sorted.length)];
-	const darkInk = level(0.5) - level(0.02) > level(0.98) - level(0.5);
-	const [ink, paper] = darkInk
-		? [level(0.01), level(0.6)]
-		: [level(0.99), level(0.4)];
-	const stretched = Uint8ClampedArray.from(
-		grey,
-		(value) => (255 * (value - ink)) / (paper - ink),
-	);
-	return sharp(stretched, { raw: { width, height, channels: 1 } })
+function toPng(strip: Bitmap): Promise<Buffer> {
+	const { width, height } = strip;
+	return sharp(blackOnWhite(strip), { raw: { width, height, channels: 1 } })
 		.extend({
 			top: MARGIN,
 			bottom: MARGIN,
@@ -94,7 +89,10 @@ async function blackOnWhite({ data, width, height }: Bitmap): Promise<Buffer> {
 function wordsOf(line: Line): Piece[] {
 	let position = 0;
 	return line.words.map(({ text, bbox, confidence }) => {
-		const joined = position > 0 && line.text.startsWith(text, position);
+		const joined =
+			position > 0 &&
+			CJK.test(line.text) &&
+			line.text.startsWith(text, position);
 		position = Math.max(
 			position,
 			line.text.indexOf(text, position) + text.length,
@@ -109,19 +107,60 @@ function wordsOf(line: Line): Piece[] {
 	});
 }
 
-/** Reads a strip's words, in reading order. */
-export async function readWithTesseract(
-	language: TesseractLanguage,
+async function recognise(
+	worker: Worker,
 	strip: Bitmap,
+	{ mode, stretch }: Attempt,
 ): Promise<Piece[]> {
-	const worker = await workerFor(language);
+	const { width, height } = strip;
+	const whole = { x: width / 2, y: height / 2, width, height, angle: 0 };
+	const png = await toPng(
+		cutOut(strip, whole, Math.round(width * stretch), height),
+	);
+	await worker.setParameters({ tessedit_pageseg_mode: mode });
 	const { data } = await worker.recognize(
-		await blackOnWhite(strip),
+		png,
 		{},
 		{ text: false, blocks: true },
 	);
 	return (data.blocks ?? [])
 		.flatMap((block) => block.paragraphs)
 		.flatMap((paragraph) => paragraph.lines)
-		.flatMap(wordsOf);
+		.flatMap(wordsOf)
+		.map((word) => ({
+			...word,
+			// The raw mode reads the margins as stray marks.
+			text:
+				mode === PSM.RAW_LINE
+					? word.text.replace(/^[._]|[._]$/g, "")
+					: word.text,
+			left: word.left / stretch,
+			right: word.right / stretch,
+		}));
+}
+
+/** A lone letter is the sign of an Arabic word cut at one of its inner gaps. */
+function arabicQuality(words: Piece[]): number {
+	return (
+		confidenceOf(words) -
+		0.3 * words.filter((word) => /^\p{L}$/u.test(word.text)).length
+	);
+}
+
+/** Reads a strip's words, in reading order. */
+export async function readWithTesseract(
+	language: TesseractLanguage,
+	strip: Bitmap,
+): Promise<Piece[]> {
+	const worker = await workerFor(language);
+	let best = await recognise(worker, strip, {
+		mode: PSM.SINGLE_LINE,
+		stretch: 1,
+	});
+	for (const attempt of language === "ar" ? ARABIC_RETRIES : []) {
+		if (arabicQuality(best) > 0.88) break;
+		const words = await recognise(worker, strip, attempt);
+		if (arabicQuality(words) > arabicQuality(best)) best = words;
+	}
+	return best;
 }
