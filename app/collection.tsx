@@ -2,12 +2,14 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Folder from "lucide-react-native/icons/folder";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
+import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CollectionNameForm } from "@/components/collections/CollectionNameForm";
+import { ExportSheet } from "@/components/contacts/ExportSheet";
 import { ItemList } from "@/components/library/ItemList";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Button } from "@/components/ui/Button";
@@ -42,7 +44,7 @@ export function CollectionScreen({
 		listCollectionItems(orm, id, page),
 	);
 	const setMembership = useSetMembership();
-	const [sheet, setSheet] = useState<"menu" | "rename" | null>(null);
+	const [sheet, setSheet] = useState<"menu" | "rename" | "export" | null>(null);
 	const closeSheet = (): void => setSheet(null);
 
 	const remove = useAction(async () => {
@@ -110,6 +112,11 @@ export function CollectionScreen({
 						onPress={() => setSheet("rename")}
 					/>
 					<ActionRow
+						icon={Share2}
+						label={t("contacts.export_contacts")}
+						onPress={() => setSheet("export")}
+					/>
+					<ActionRow
 						icon={Trash}
 						color="danger"
 						label={t("common.delete")}
@@ -128,6 +135,10 @@ export function CollectionScreen({
 					onSaved={closeSheet}
 				/>
 			</Sheet>
+			<ExportSheet
+				scope={sheet === "export" ? { filter: { collectionId: id } } : null}
+				onClose={closeSheet}
+			/>
 		</Screen>
 	);
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CollectionList } from "@/components/collections/CollectionList";
+import { ContactList } from "@/components/contacts/ContactList";
 import { NoItemsYet, NoMatches } from "@/components/library/EmptyList";
 import {
 	FilterSheet,
@@ -25,18 +26,13 @@ const SEGMENTS: Segment[] = [...ITEM_KINDS, "collection"];
 function FilteredItems({
 	kind,
 	filter,
-	noMatches,
+	empty,
 }: {
 	kind: ItemKind;
 	filter: ItemFilter;
-	noMatches: ReactNode;
+	empty: ReactNode;
 }): ReactNode {
-	return (
-		<ItemList
-			list={useItemList(kind, filter)}
-			empty={noMatches || <NoItemsYet kind={kind} />}
-		/>
-	);
+	return <ItemList list={useItemList(kind, filter)} empty={empty} />;
 }
 
 export function LibraryScreen(): ReactNode {
@@ -59,6 +55,7 @@ export function LibraryScreen(): ReactNode {
 		setChoices(NO_FILTERS);
 	}
 
+	const Items = segment === "contact" ? ContactList : FilteredItems;
 	const noMatches = (hasFilters || search.trim() !== "") && (
 		<NoMatches onClear={showEverything} />
 	);
@@ -84,11 +81,11 @@ export function LibraryScreen(): ReactNode {
 				<CollectionList search={search} noMatches={noMatches} />
 			) : (
 				<>
-					<FilteredItems
+					<Items
 						key={segment}
 						kind={segment}
 						filter={filter}
-						noMatches={noMatches}
+						empty={noMatches || <NoItemsYet kind={segment} />}
 					/>
 					<FilterSheet
 						open={isChoosingFilters}

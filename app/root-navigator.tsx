@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { PortalHost } from "@rn-primitives/portal";
 import type { ReactNode } from "react";
+import { CardQueue } from "@/components/cards/CardQueue";
 import { CollectionPicker } from "@/components/collections/CollectionPicker";
 import { ResultSheet } from "@/components/result/ResultSheet";
 import { QuestionDialog } from "@/components/ui/QuestionDialog";
@@ -20,10 +21,14 @@ import { useDevice } from "@/stores/device";
 import { useSession } from "@/stores/session";
 import { CollectionScreen } from "./collection";
 import { CollectionItemsScreen } from "./collection-items";
+import { ContactScreen } from "./contact";
+import { ContactEditScreen, NewContactScreen } from "./contact-edit";
+import { DeleteAccountScreen } from "./delete-account";
 import { EmailCodeScreen } from "./email-code";
 import { EmailSignInScreen } from "./email-sign-in";
 import { HomeTabs } from "./home-tabs";
 import { LanguageScreen } from "./language";
+import { LeftBehindScreen } from "./left-behind";
 import { PaywallScreen } from "./paywall";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
@@ -84,6 +89,10 @@ export function RootNavigator(): ReactNode {
 					{isEntitled && (
 						<>
 							<Stack.Screen name="home" component={HomeTabs} />
+							<Stack.Screen name="contact" component={ContactScreen} />
+							<Stack.Screen name="contact_edit" component={ContactEditScreen} />
+							<Stack.Screen name="card_review" component={ContactEditScreen} />
+							<Stack.Screen name="new_contact" component={NewContactScreen} />
 							<Stack.Screen name="collection" component={CollectionScreen} />
 							<Stack.Screen
 								name="collection_items"
@@ -93,7 +102,18 @@ export function RootNavigator(): ReactNode {
 							<Stack.Screen name="language" component={LanguageScreen} />
 						</>
 					)}
+					{isSignedIn && (
+						<Stack.Screen
+							name="delete_account"
+							navigationKey={String(isEntitled)}
+							component={DeleteAccountScreen}
+						/>
+					)}
+					{session.status === "left_behind" && (
+						<Stack.Screen name="left_behind" component={LeftBehindScreen} />
+					)}
 				</Stack.Navigator>
+				{isEntitled && <CardQueue />}
 				{isEntitled && <ResultSheet />}
 				{isEntitled && <CollectionPicker />}
 				<PortalHost name={SHEET_HOST} />

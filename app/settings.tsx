@@ -1,4 +1,5 @@
 import CreditCard from "lucide-react-native/icons/credit-card";
+import Download from "lucide-react-native/icons/download";
 import Globe from "lucide-react-native/icons/globe";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
@@ -6,6 +7,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ConsentSwitch } from "@/components/account/ConsentSwitch";
+import { ExportProgress } from "@/components/account/ExportProgress";
 import { LegalLinks } from "@/components/account/LegalLinks";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Header } from "@/components/ui/Header";
@@ -16,6 +18,7 @@ import { LANGUAGE_NAMES } from "@/constants/languages";
 import { tw } from "@/constants/theme";
 import { signOut } from "@/flows/session/sign-out";
 import { useAction } from "@/hooks/useAction";
+import { useExportLibrary } from "@/hooks/useExportLibrary";
 import { useFormat } from "@/hooks/useFormat";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useManageSubscription } from "@/hooks/useManageSubscription";
@@ -33,6 +36,7 @@ export function SettingsScreen({
 	const services = useServices();
 	const user = useUser();
 	const manageSubscription = useManageSubscription();
+	const exporting = useExportLibrary();
 	const leave = useAction(() => signOut(services));
 	const status = user?.entitlementExpiresAt
 		? t(
@@ -65,7 +69,14 @@ export function SettingsScreen({
 				title={t("settings.not_a_backup_title")}
 				message={t("settings.not_a_backup_message")}
 			/>
+			<ExportProgress exporting={exporting} />
 			<View style={GROUP}>
+				<ActionRow
+					icon={Download}
+					label={t("settings.export_all")}
+					disabled={exporting.isRunning}
+					onPress={exporting.run}
+				/>
 				<ActionRow
 					icon={LogOut}
 					label={t("settings.sign_out")}

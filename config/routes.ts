@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ContactFields } from "@/core/contacts/fields";
 
 export type ScanMode = "code" | "card" | "document";
 
@@ -22,6 +23,10 @@ export type StackRoutes = {
 	left_behind: undefined;
 
 	home: NavigatorScreenParams<TabRoutes> | undefined;
+	contact: { id: string };
+	contact_edit: { id: string };
+	card_review: { id: string };
+	new_contact: { fields: ContactFields } | undefined;
 	collection: { id: string };
 	collection_items: { id: string };
 	settings: undefined;

@@ -6,6 +6,7 @@ export type ProblemCode =
 	| "timeout"
 	| "invalid_reply"
 	| "storage_full"
+	| "archive_too_large"
 	| "library_closed"
 	| "purchase_failed"
 	| "nothing_to_restore"

@@ -29,6 +29,7 @@ CREATE TABLE contacts (
 	updated_at INTEGER NOT NULL
 );
 CREATE INDEX contacts_by_date ON contacts (created_at, id);
+CREATE INDEX contacts_by_extraction ON contacts (extraction, created_at);
 
 CREATE TABLE documents (
 	id TEXT PRIMARY KEY NOT NULL,

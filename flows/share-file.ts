@@ -1,3 +1,4 @@
+import { formatISO } from "date-fns/formatISO";
 import { safeFileName } from "@/core/file-name";
 import type { FileService } from "@/services/files/files";
 import type { Services } from "@/services/services";
@@ -26,6 +27,10 @@ export interface OutgoingFile {
 
 const exportsFolder = (files: FileService): string =>
 	childUri(files.cacheRoot, "exports");
+
+export function datedTitle(subject: string): string {
+	return `${subject}-${formatISO(new Date(), { representation: "date" })}`;
+}
 
 export async function clearOldExports(files: FileService): Promise<void> {
 	for (const madeAt of await files.list(exportsFolder(files))) {

@@ -1,3 +1,4 @@
+import { phoneAddressBook } from "./address-book/phone-address-book";
 import { phoneDirection } from "./direction/phone-direction";
 import { phoneFiles } from "./files/phone-files";
 import { phoneKeychain } from "./keychain/phone-keychain";
@@ -6,6 +7,7 @@ import { phoneSharing } from "./sharing/phone-sharing";
 import { phoneSqlite } from "./sqlite/phone-sqlite";
 
 export const phoneServices: Omit<Services, "backend" | "billing"> = {
+	addressBook: phoneAddressBook,
 	direction: phoneDirection,
 	files: phoneFiles,
 	keychain: phoneKeychain,

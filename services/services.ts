@@ -1,3 +1,4 @@
+import type { AddressBook } from "./address-book/address-book";
 import type { Backend } from "./backend/backend";
 import type { BillingService } from "./billing/billing";
 import type { DirectionService } from "./direction/direction";
@@ -8,6 +9,7 @@ import type { SqliteService } from "./sqlite/sqlite";
 
 /** All that differs between a phone and a browser. An entry builds it and hands it to `<App>`. */
 export interface Services {
+	addressBook: AddressBook;
 	backend: Backend;
 	/** Null until a store is handed in. */
 	billing: BillingService | null;

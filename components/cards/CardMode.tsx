@@ -1,8 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ModeLayout } from "@/components/scan/ModeLayout";
+import { ShutterRow } from "@/components/scan/ShutterRow";
+import { IconButton } from "@/components/ui/IconButton";
+import { tw } from "@/constants/theme";
+import { captureCard } from "@/flows/contacts/capture-card";
+import { useAction } from "@/hooks/useAction";
+import { useAiConsent } from "@/hooks/useAiConsent";
+import { useCamera } from "@/hooks/useCamera";
+import { useLibrary } from "@/hooks/useLibrary";
+import { useServices } from "@/hooks/useServices";
 
 export function CardMode(): ReactNode {
 	const { t } = useTranslation();
-	return <ModeLayout hint={t("camera.modes.card")} controls={null} />;
+	const navigation = useNavigation();
+	const camera = useCamera();
+	const library = useLibrary();
+	const { files } = useServices();
+	const askForConsent = useAiConsent();
+
+	const capture = useAction(async (source: "camera" | "photo") => {
+		const photo =
+			source === "camera"
+				? await camera.ref.current?.takePictureAsync({
+						imageType: "jpg",
+						quality: 0.95,
+					})
+				: (await launchImageLibraryAsync({ mediaTypes: "images", quality: 1 }))
+						.assets?.[0];
+		if (!photo) return;
+		const id = await captureCard(
+			files,
+			library,
+			photo.uri,
+			(await askForConsent()) ? "pending" : "manual",
+		);
+		navigation.navigate("card_review", { id });
+	});
+
+	return (
+		<ModeLayout
+			hint={t("cards.hint")}
+			controls={
+				<ShutterRow
+					busy={capture.isRunning}
+					onShutter={() => capture.run("camera")}
+					onFromPhoto={() => capture.run("photo")}
+					end={
+						<IconButton
+							icon={Pencil}
+							variant="filled"
+							label={t("contacts.add")}
+							onPress={() => navigation.navigate("new_contact")}
+						/>
+					}
+				/>
+			}
+		>
+			<View
+				style={[
+					tw`w-full rounded-2xl border-2 border-white`,
+					{ aspectRatio: 1.65 },
+				]}
+			/>
+		</ModeLayout>
+	);
 }

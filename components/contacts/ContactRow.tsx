@@ -1,17 +1,32 @@
 import type { ReactNode } from "react";
-import { IconTile } from "@/components/ui/IconTile";
+import { useTranslation } from "react-i18next";
 import { ListRow, type RowControls } from "@/components/ui/ListRow";
-import { ITEM_ICONS } from "@/constants/icons";
+import { contactLabel } from "@/core/contacts/fields";
 import type { ContactRecord } from "@/db/schema";
+import { Initials } from "./Initials";
 
 export function ContactRow({
 	record,
 	...controls
 }: RowControls & { record: ContactRecord }): ReactNode {
+	const { t } = useTranslation();
+	const label = contactLabel(record);
+	const details = label
+		? [record.title, record.company, record.emails[0], record.phones[0]]
+				.filter((detail) => detail && detail !== label)
+				.slice(0, 2)
+		: [
+				t(
+					record.extraction === "pending"
+						? "cards.waiting"
+						: "cards.needs_details",
+				),
+			];
 	return (
 		<ListRow
-			title={record.name}
-			start={<IconTile icon={ITEM_ICONS.contact} />}
+			title={label || t("cards.unread")}
+			details={details}
+			start={<Initials contact={record} />}
 			{...controls}
 		/>
 	);

@@ -5,6 +5,7 @@ import { App } from "@/app/app";
 import { createHttpBackend } from "@/services/backend/http-backend";
 import type { Services } from "@/services/services";
 import { createLocalStore } from "../local-store";
+import { browserAddressBook } from "./address-book";
 import { addresses, switchboard } from "./page-state";
 import { browserSharing } from "./sharing";
 import { browserStorage } from "./storage";
@@ -13,6 +14,7 @@ const useDirection = create(() => ({ dir: "ltr" }));
 
 const services: Services = {
 	...browserStorage,
+	addressBook: browserAddressBook,
 	backend: createHttpBackend(addresses.serverUrl),
 	billing: createLocalStore(switchboard, addresses.controlsUrl),
 	direction: {

@@ -1,6 +1,8 @@
 import { camera } from "./camera";
+import { cards } from "./cards";
 import { collections } from "./collections";
 import { common } from "./common";
+import { contacts } from "./contacts";
 import { deletion } from "./deletion";
 import { library } from "./library";
 import { paywall } from "./paywall";
@@ -13,6 +15,8 @@ import { signIn } from "./sign-in";
 
 export const strings = {
 	camera,
+	contacts,
+	cards,
 	collections,
 	common,
 	deletion,

@@ -1,7 +1,7 @@
-import { readFile } from "node:fs/promises";
 import { z } from "zod";
 import { previewCode } from "@/core/content/preview";
 import { SYMBOLOGIES } from "@/core/content/symbology";
+import { readJsonFile } from "../read-json";
 
 const casesSchema = z.array(
 	z.object({ raw: z.string(), symbology: z.enum(SYMBOLOGIES).nullish() }),
@@ -9,12 +9,7 @@ const casesSchema = z.array(
 
 export async function run([file]: string[]): Promise<void> {
 	if (!file) throw new Error("Usage: inspect content CASES.json");
-	const cases = casesSchema.safeParse(
-		JSON.parse(new TextDecoder().decode(await readFile(file))),
-	);
-	if (!cases.success)
-		throw new Error(`${file}: ${z.prettifyError(cases.error)}`);
-	for (const { raw, symbology } of cases.data) {
+	for (const { raw, symbology } of await readJsonFile(file, casesSchema)) {
 		const { kind, fields, level, reasons } = previewCode(
 			raw,
 			symbology ?? undefined,
