@@ -5,8 +5,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { previewCode } from "@/core/content/preview";
 import type { ScanRecord } from "@/db/schema";
 import { showScan, useShownScan } from "@/stores/shown-scan";
-import { ContentCard } from "./ContentCard";
-import { LinkCard } from "./LinkCard";
+import { ContentCards } from "./ContentCards";
 import { reasonLook } from "./labels";
 import { MainAction } from "./MainAction";
 import { ResultActions } from "./ResultActions";
@@ -30,19 +29,16 @@ function Result({
 	return (
 		<>
 			<ResultHeader scan={scan} content={preview} isNew={isNew} />
-			{preview.kind === "url" ? (
-				<LinkCard link={preview.fields} />
-			) : (
-				<ContentCard raw={scan.raw} preview={preview} />
-			)}
-			{preview.warnings.map((warning) => (
-				<Notice
-					key={warning.reason}
-					{...reasonLook(warning.reason)}
-					{...wordsFor(warning)}
-				/>
-			))}
-			<MainAction preview={preview} />
+			<ContentCards raw={scan.raw} preview={preview}>
+				{preview.warnings.map((warning) => (
+					<Notice
+						key={warning.reason}
+						{...reasonLook(warning.reason)}
+						{...wordsFor(warning)}
+					/>
+				))}
+				<MainAction preview={preview} />
+			</ContentCards>
 			<ResultActions scan={scan} />
 		</>
 	);

@@ -2,8 +2,11 @@ import Slider from "@react-native-community/slider";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { colors, tw } from "@/constants/theme";
+
+/** Mirrored in a browser, the slider's thumb moves against the finger. */
+const NEVER_MIRRORED: ViewStyle = { direction: "ltr" };
 
 export function ZoomControl({
 	zoom,
@@ -15,7 +18,10 @@ export function ZoomControl({
 	const { t } = useTranslation();
 	return (
 		<View
-			style={tw`h-11 min-w-28 max-w-44 flex-1 flex-row items-center gap-2 rounded-3xl bg-sheet px-4`}
+			style={[
+				tw`h-11 min-w-28 max-w-44 flex-1 flex-row items-center gap-2 rounded-3xl bg-sheet px-4`,
+				NEVER_MIRRORED,
+			]}
 		>
 			<ZoomIn size={18} color={colors.white} />
 			<Slider

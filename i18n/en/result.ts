@@ -1,7 +1,7 @@
 export const result = {
 	title: "Scan result",
 	qr_code: "QR code",
-	saved: "Saved to history",
+	saved: "Saved to History",
 	favourite: "Favourite",
 	opens: "Opens",
 	full_content: "Full content",
