@@ -101,6 +101,18 @@ export function sureRuns(paddle: Piece[]): Piece[] {
 		}));
 }
 
+/** Within right-to-left text, the groups of a number and Latin words still run left to right. */
+function withNumbersLeftToRight(words: Piece[], script: RegExp): Piece[] {
+	const stretches: Piece[][] = [[]];
+	for (const word of words) {
+		if (script.test(word.text)) stretches.push([word], []);
+		else stretches[stretches.length - 1].push(word);
+	}
+	return stretches.flatMap((stretch) =>
+		stretch.sort((a, b) => a.left - b.left),
+	);
+}
+
 /** Tesseract's words in its own script, with Paddle's reading of the numbers and Latin among them. */
 export function mergeOtherScript(
 	paddle: Piece[],
@@ -136,5 +148,5 @@ export function mergeOtherScript(
 			spaced: covered[0]?.spaced ?? true,
 		});
 	}
-	return textOf(merged);
+	return textOf(rightToLeft ? withNumbersLeftToRight(merged, script) : merged);
 }
