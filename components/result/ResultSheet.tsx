@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { SaveScannedContact } from "@/components/contacts/SaveScannedContact";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
 import { previewCode } from "@/core/content/preview";
@@ -38,6 +39,7 @@ function Result({
 					/>
 				))}
 				<MainAction preview={preview} />
+				<SaveScannedContact content={preview} />
 			</ContentCards>
 			<ResultActions scan={scan} />
 		</>

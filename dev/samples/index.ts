@@ -1,9 +1,11 @@
+import { CARD_SAMPLES } from "./cards";
 import { CODE_SAMPLES } from "./codes";
 
 /** Draws a picture for the stand-in camera, as SVG text or as an image file's bytes. */
 export type DrawSample = () => Promise<string | Buffer>;
 
 export const SAMPLES: Record<string, DrawSample> = {
+	...CARD_SAMPLES,
 	...CODE_SAMPLES,
 };
 

@@ -104,6 +104,30 @@ export class Phone {
 		await this.field(words.code_label).waitFor({ state: "detached" });
 	}
 
+	async openLibrary(segment: string) {
+		await this.tab("Library").click();
+		await this.choice(segment).click();
+	}
+
+	/** Taps above the top sheet. */
+	async closeSheet({ common } = english) {
+		await this.page
+			.getByRole("dialog")
+			.last()
+			.getByRole("button", { name: common.close, exact: true })
+			.first()
+			.click({ position: { x: 9, y: 9 } });
+		await expect(this.page.getByRole("dialog")).toHaveCount(0);
+	}
+
+	async addToNewCollection(name: string) {
+		await this.button("Add to collection").click();
+		await this.button("New collection").click();
+		await this.field("Collection name").fill(name);
+		await this.button("Save").click();
+		await this.button("Done").click();
+	}
+
 	async mailedCode() {
 		const mails = await (
 			await fetch(`${this.addresses.controlsUrl}/mail`)
