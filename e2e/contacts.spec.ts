@@ -1,4 +1,3 @@
-import { drawCodes } from "@/dev/samples/codes";
 import { readCsv, readWithVcf } from "@/test/support/contact-readers";
 import { expect, test } from "./support/test";
 
@@ -89,10 +88,7 @@ test("acceptance 6: two contacts export as CSV, and a selection, a search and a 
 			(contact) => contact.name,
 		);
 	await phone.start();
-	await phone.pickPhotos(
-		() => phone.button("From photo").click(),
-		await drawCodes(["MECARD:N:Brandt,Jonas;TEL:030123456;;"]),
-	);
+	await phone.scanPhotoOf("MECARD:N:Brandt,Jonas;TEL:030123456;;");
 	await phone.button("Save contact").click();
 	await phone.button("Save").click();
 

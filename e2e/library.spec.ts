@@ -1,4 +1,3 @@
-import { drawCodes } from "@/dev/samples/codes";
 import { expect, test } from "./support/test";
 
 test("acceptance 10: deleting a scan lowers its collection's count", async ({
@@ -6,16 +5,10 @@ test("acceptance 10: deleting a scan lowers its collection's count", async ({
 	page,
 }) => {
 	await phone.start();
-	await phone.pickPhotos(
-		() => phone.button("From photo").click(),
-		await drawCodes(["Café menu"]),
-	);
+	await phone.scanPhotoOf("Café menu");
 	await phone.addToNewCollection("Work");
 	await phone.closeSheet();
-	await phone.pickPhotos(
-		() => phone.button("From photo").click(),
-		await drawCodes(["https://example.com/"]),
-	);
+	await phone.scanPhotoOf("https://example.com/");
 	await phone.closeSheet();
 
 	await phone.openLibrary("History");

@@ -5,6 +5,7 @@ import { type DevAddresses, devAddresses } from "@/dev/addresses";
 import { sampleAddress } from "@/dev/samples";
 import { createSwitchboard, SWITCHES_KEY, type Switches } from "@/dev/switches";
 import { strings as english } from "@/i18n/en";
+import { photoOfCodes } from "./pictures";
 
 /** The app in one browser page, with the things that a hand and a phone do to it. */
 export class Phone {
@@ -102,6 +103,14 @@ export class Phone {
 		await this.field(words.code_label).fill(await this.mailedCode());
 		await this.button(words.sign_in).click();
 		await this.field(words.code_label).waitFor({ state: "detached" });
+	}
+
+	async scanPhotoOf(text: string, { camera, common } = english) {
+		await this.pickPhotos(
+			() => this.button(camera.from_photo).click(),
+			await photoOfCodes([text]),
+		);
+		await expect(this.button(common.share)).toBeVisible();
 	}
 
 	async openLibrary(segment: string) {
