@@ -2,8 +2,9 @@ import { readCsv, readWithVcf } from "@/test/support/contact-readers";
 import { expect, test } from "./support/test";
 
 async function photographCard(phone) {
-	await phone.showCamera("business-card");
 	await phone.choice("Card").click();
+	await expect(phone.button("Take photo")).toBeEnabled();
+	await phone.showCamera("business-card");
 	await phone.button("Take photo").click();
 }
 

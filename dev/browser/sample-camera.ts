@@ -38,6 +38,12 @@ function streamPicture(openWebcam: () => Promise<MediaStream>): MediaStream {
 	): void {
 		if (canvas.width !== width || canvas.height !== height)
 			Object.assign(canvas, { width, height });
+		// Tells tests what a shot would hold, once this frame has reached the preview.
+		const cameraShows = source ? shown : "";
+		setTimeout(
+			() => Object.assign(document.body.dataset, { cameraShows }),
+			FRAME_MS,
+		);
 		context.fillStyle = EMPTY_DESK.color;
 		context.fillRect(0, 0, width, height);
 		if (source) context.drawImage(source, 0, 0);

@@ -188,6 +188,12 @@ export class Phone {
 				)
 			: picture && sampleAddress(picture);
 		await this.setSwitches({ cameraPicture: cameraPicture ?? "" });
+		await this.page.waitForFunction(
+			(wanted) =>
+				!document.querySelector("video") ||
+				document.body.dataset.cameraShows === wanted,
+			cameraPicture ?? "",
+		);
 	}
 
 	/** Answers the photo picker that `open` brings up. */

@@ -1,0 +1,116 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import {
+	act,
+	configure,
+	fireEventAsync,
+	render,
+	screen,
+} from "@testing-library/react-native";
+import { App } from "@/app/app";
+import { queryClient } from "@/config/query-client";
+import { insertItem } from "@/db/items";
+import { createNodeFiles, nodeSqlite } from "@/dev/node-storage";
+import { signedInSession } from "@/stores/session";
+import { scanRecord } from "../support/records";
+
+configure({ asyncUtilTimeout: 30_000 });
+const folder = mkdtempSync(path.join(tmpdir(), "quadrel-"));
+afterAll(() => {
+	queryClient.clear();
+	rmSync(folder, { recursive: true });
+});
+
+const user = {
+	id: "account",
+	providerId: "email:a",
+	email: "amara@example.com",
+	locale: "en",
+	entitlement: "none",
+	entitlementExpiresAt: null,
+};
+const services = {
+	backend: {
+		url: "https://server.example",
+		async send(request) {
+			if (request.path === "/me/entitlement") user.entitlement = "trial";
+			return {
+				methods: ["apple", "google", "email"],
+				token: "token",
+				user: { ...user },
+			};
+		},
+	},
+	billing: {
+		getPlans: async () => [{ id: "yearly", price: "$29.99", trialDays: 7 }],
+		getEntitlement: async () => null,
+		purchase: async () => ({ outcome: "purchased", proof: "proof" }),
+	},
+	direction: { async apply() {} },
+	files: createNodeFiles(folder),
+	keychain: { async read() {}, async write() {}, async clear() {} },
+	sqlite: nodeSqlite,
+};
+
+const see = async (text) => (await screen.findAllByText(text)).at(-1);
+const tap = async (text) => fireEventAsync.press(await see(text));
+const tapLabelled = async (label) =>
+	fireEventAsync.press((await screen.findAllByLabelText(label)).at(-1));
+const type = async (label, text) =>
+	fireEventAsync.changeText(
+		(await screen.findAllByLabelText(label)).at(-1),
+		text,
+	);
+
+test("every screen renders, from the first launch to deleting the account", async () => {
+	render(<App services={services} />);
+	await tap("English");
+	await tap("Continue with email");
+	await type("Email address", user.email);
+	await tap("Send code");
+	await type("Sign-in code", "123456");
+	await tap("Sign in");
+	await tap("Start free trial");
+
+	await see("From photo");
+	await tap("Card");
+	await tapLabelled("Add by hand");
+	await type("Name", "Jonas Brandt");
+	await tap("Save");
+	await see("Contact saved");
+
+	await act(() =>
+		signedInSession().library.db.write((orm) =>
+			insertItem(orm, "scan", scanRecord("scan", "http://example.test/a")),
+		),
+	);
+	await tapLabelled("Library");
+	await tap("example.test");
+	await see("Not encrypted");
+	await tap("Add to collection");
+	await tap("New collection");
+	await type("Collection name", "Work");
+	await tap("Save");
+	await tap("Done");
+	await tap("Delete");
+
+	await tap("Contacts");
+	await tap("Jonas Brandt");
+	await see("Save to phone contacts");
+	await tapLabelled("Back");
+	await tap("Collections");
+	await tap("Work");
+	await tap("Add items");
+	await tap("Done");
+	await tapLabelled("Back");
+
+	await tapLabelled("Profile");
+	await see("First scan");
+	await tapLabelled("Settings");
+	await tap("Delete account");
+	await see("Export everything first");
+	await tapLabelled("Delete account");
+	await tap("Delete for good");
+	expect(await see(/Your account and its data are deleted/)).toBeOnTheScreen();
+});
