@@ -1,3 +1,4 @@
+import { assistant } from "./assistant";
 import { camera } from "./camera";
 import { cards } from "./cards";
 import { collections } from "./collections";
@@ -14,6 +15,7 @@ import { settings } from "./settings";
 import { signIn } from "./sign-in";
 
 export const strings = {
+	assistant,
 	camera,
 	contacts,
 	cards,
