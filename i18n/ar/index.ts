@@ -5,6 +5,7 @@ import { collections } from "./collections";
 import { common } from "./common";
 import { contacts } from "./contacts";
 import { deletion } from "./deletion";
+import { designer } from "./designer";
 import { library } from "./library";
 import { paywall } from "./paywall";
 import { problems } from "./problems";
@@ -22,6 +23,7 @@ export const strings = {
 	collections,
 	common,
 	deletion,
+	designer,
 	library,
 	paywall,
 	problems,

@@ -1,0 +1,75 @@
+import type { Section } from "../translated";
+
+export const designer: Section<"designer"> = {
+	choose_type: "ماذا تريد أن يحمل رمز QR؟",
+	purposes: {
+		url: "يفتح موقعًا",
+		text: "يعرض رسالة",
+		wifi: "يتصل بشبكة",
+		vcard: "يضيف جهة اتصال",
+		email: "يبدأ رسالة بريد",
+		phone: "يتصل برقم",
+	},
+	fields: {
+		url: "عنوان الموقع",
+		text: "النص",
+		ssid: "اسم الشبكة (SSID)",
+		password: "كلمة المرور",
+		security: "الأمان",
+		address: "البريد الإلكتروني",
+		subject: "الموضوع",
+		body: "الرسالة",
+		number: "رقم الهاتف",
+	},
+	no_security: "بدون",
+	faults: {
+		url: "أدخل عنوان موقع واحدًا مثل example.com.",
+		text: "أدخل نصًا.",
+		ssid: "أدخل اسم الشبكة.",
+		password: "أدخل كلمة المرور، أو اختر «بدون» في الأمان.",
+	},
+	length: "الأحرف: {{used, number}} من {{max, number}}",
+	too_long:
+		"الحد الأقصى لأحرف الرمز {{max, number}}، وهذا المحتوى يحتاج إلى {{used, number}}. اختصره.",
+	too_many_bytes:
+		"لا يتسع الرمز لهذا المحتوى، لأن بعض الحروف والرموز التعبيرية تشغل مساحة أكبر من غيرها. اختصره.",
+	too_long_for_logo:
+		"المحتوى أطول مما يتسع له رمز بشعار. أزل الشعار أو اختصر المحتوى.",
+	next: "التالي",
+	style: "النمط",
+	picture: "رمز QR",
+	foreground: "لون الرمز",
+	background: "لون الخلفية",
+	pick_foreground: "اختيار لون الرمز",
+	pick_background: "اختيار لون الخلفية",
+	hue: "اللون",
+	shade: "الدرجة",
+	bad_colour: "أدخل لونًا مثل {{example}}.",
+	dots: "النقاط",
+	eyes: "الزوايا",
+	shapes: {
+		square: "مربعة",
+		rounded: "مستديرة",
+		dots: "نقاط",
+		circle: "دائرية",
+	},
+	add_logo: "إضافة شعار",
+	change_logo: "تغيير الشعار",
+	remove_logo: "إزالة الشعار",
+	test_scan: {
+		running: "جارٍ المسح التجريبي…",
+		passed: "نجح المسح التجريبي",
+		failed: "فشل المسح التجريبي. جرّب ألوانًا أوضح أو أشكالًا مربعة.",
+		unavailable: "تعذّر إجراء المسح التجريبي",
+	},
+	contrast: "التباين {{ratio}}",
+	low_contrast:
+		"التباين {{ratio}}، وتحتاج الماسحات إلى {{min}} على الأقل. اختر لونين أكثر اختلافًا.",
+	inverted: "بعض الماسحات لا تقرأ رمزًا فاتحًا على خلفية داكنة.",
+	save_to_photos: "حفظ في الصور",
+	saved_to_photos: "تم الحفظ في الصور",
+	photos_denied:
+		"ليس لدى Quadrel إذن بالحفظ في صورك. ما زال بإمكانك مشاركة الرمز.",
+	delete_title: "حذف هذا الرمز؟",
+	delete_message: "النسخ التي شاركتها أو طبعتها تظل تعمل.",
+};
