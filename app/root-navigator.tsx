@@ -23,12 +23,15 @@ import { CollectionScreen } from "./collection";
 import { CollectionItemsScreen } from "./collection-items";
 import { ContactScreen } from "./contact";
 import { ContactEditScreen, NewContactScreen } from "./contact-edit";
+import { CornersScreen } from "./corners";
 import { DeleteAccountScreen } from "./delete-account";
+import { DocumentScreen } from "./document";
 import { EmailCodeScreen } from "./email-code";
 import { EmailSignInScreen } from "./email-sign-in";
 import { HomeTabs } from "./home-tabs";
 import { LanguageScreen } from "./language";
 import { LeftBehindScreen } from "./left-behind";
+import { PagesScreen } from "./pages";
 import { PaywallScreen } from "./paywall";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
@@ -98,6 +101,14 @@ export function RootNavigator(): ReactNode {
 								name="collection_items"
 								component={CollectionItemsScreen}
 							/>
+							<Stack.Screen name="pages" component={PagesScreen} />
+							{/* A swipe back would compete with dragging a corner. */}
+							<Stack.Screen
+								name="corners"
+								component={CornersScreen}
+								options={{ gestureEnabled: false }}
+							/>
+							<Stack.Screen name="document" component={DocumentScreen} />
 							<Stack.Screen name="settings" component={SettingsScreen} />
 							<Stack.Screen name="language" component={LanguageScreen} />
 						</>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CardMode } from "@/components/cards/CardMode";
 import { DocumentMode } from "@/components/documents/DocumentMode";
+import { DraftOffer } from "@/components/documents/DraftOffer";
 import { CameraStage } from "@/components/scan/CameraStage";
 import { CodeMode } from "@/components/scan/CodeMode";
 import { Segmented } from "@/components/ui/Segmented";
@@ -21,6 +22,7 @@ export function ScanScreen({
 			{mode === "code" && <CodeMode />}
 			{mode === "card" && <CardMode />}
 			{mode === "document" && <DocumentMode />}
+			{mode !== "document" && <DraftOffer />}
 			<Segmented
 				label={t("camera.mode")}
 				options={MODES.map((value) => ({

@@ -5,7 +5,7 @@ import type { ContactFields } from "@/core/contacts/fields";
 export type ScanMode = "code" | "card" | "document";
 
 export type TabRoutes = {
-	scan: { mode: ScanMode } | undefined;
+	scan: { mode: ScanMode; retakePageId?: string } | undefined;
 	create: undefined;
 	library: undefined;
 	assistant: undefined;
@@ -29,6 +29,9 @@ export type StackRoutes = {
 	new_contact: { fields: ContactFields } | undefined;
 	collection: { id: string };
 	collection_items: { id: string };
+	pages: undefined;
+	corners: { pageId: string };
+	document: { id: string };
 	settings: undefined;
 };
 

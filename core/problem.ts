@@ -7,6 +7,7 @@ export type ProblemCode =
 	| "invalid_reply"
 	| "storage_full"
 	| "archive_too_large"
+	| "document_full"
 	| "library_closed"
 	| "purchase_failed"
 	| "nothing_to_restore"

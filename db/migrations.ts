@@ -42,6 +42,23 @@ CREATE TABLE documents (
 );
 CREATE INDEX documents_by_date ON documents (created_at, id);
 
+CREATE TABLE drafts (
+	id INTEGER PRIMARY KEY CHECK (id = 1),
+	title TEXT NOT NULL,
+	filter TEXT NOT NULL
+);
+
+CREATE TABLE draft_pages (
+	id TEXT PRIMARY KEY NOT NULL,
+	position INTEGER NOT NULL,
+	photo_path TEXT NOT NULL,
+	width INTEGER NOT NULL,
+	height INTEGER NOT NULL,
+	crop TEXT NOT NULL,
+	proof_path TEXT NOT NULL,
+	doubt TEXT
+);
+
 CREATE TABLE codes (
 	id TEXT PRIMARY KEY NOT NULL,
 	created_at INTEGER NOT NULL,

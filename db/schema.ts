@@ -1,6 +1,7 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { CODE_TYPES, ITEM_KINDS, SCAN_KINDS } from "@/contract/items";
 import { SYMBOLOGIES } from "@/core/content/symbology";
+import { type Crop, type Doubt, PAGE_FILTERS } from "@/core/pages/page";
 import type { AchievementKey } from "@/core/progress/achievements";
 
 // Paths are relative to the account's folder, which moves when iOS updates the app.
@@ -50,6 +51,26 @@ export const documents = sqliteTable("documents", {
 	pageCount: integer().notNull(),
 });
 
+/** At most one row: the settings of the document being scanned. */
+export const drafts = sqliteTable("drafts", {
+	id: integer().primaryKey(),
+	title: text().notNull(),
+	filter: text({ enum: PAGE_FILTERS }).notNull(),
+});
+
+export const draftPages = sqliteTable("draft_pages", {
+	id: text().primaryKey(),
+	position: integer().notNull(),
+	photoPath: text().notNull(),
+	/** The photo's, in pixels. */
+	width: integer().notNull(),
+	height: integer().notNull(),
+	crop: text(JSON_TEXT).$type<Crop>().notNull(),
+	/** A small flat copy without a filter. */
+	proofPath: text().notNull(),
+	doubt: text().$type<Doubt>(),
+});
+
 export const codes = sqliteTable("codes", {
 	...listedColumns,
 	type: text({ enum: CODE_TYPES }).notNull(),
@@ -94,6 +115,7 @@ export const achievements = sqliteTable("achievements", {
 export type ScanRecord = typeof scans.$inferSelect;
 export type ContactRecord = typeof contacts.$inferSelect;
 export type DocumentRecord = typeof documents.$inferSelect;
+export type DraftPage = typeof draftPages.$inferSelect;
 export type CodeRecord = typeof codes.$inferSelect;
 export type CollectionRecord = typeof collections.$inferSelect;
 export type CollectionItemRecord = typeof collectionItems.$inferSelect;

@@ -17,7 +17,7 @@ export function useOpenItem(): (item: ItemRef) => void {
 				return navigation.navigate("contact", { id });
 
 			case "document":
-				return;
+				return navigation.navigate("document", { id });
 
 			case "code":
 				return;

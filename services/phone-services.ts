@@ -2,6 +2,7 @@ import { phoneAddressBook } from "./address-book/phone-address-book";
 import { phoneDirection } from "./direction/phone-direction";
 import { phoneFiles } from "./files/phone-files";
 import { phoneKeychain } from "./keychain/phone-keychain";
+import { phonePrinter } from "./printer/phone-printer";
 import type { Services } from "./services";
 import { phoneSharing } from "./sharing/phone-sharing";
 import { phoneSqlite } from "./sqlite/phone-sqlite";
@@ -11,6 +12,7 @@ export const phoneServices: Omit<Services, "backend" | "billing"> = {
 	direction: phoneDirection,
 	files: phoneFiles,
 	keychain: phoneKeychain,
+	printer: phonePrinter,
 	sharing: phoneSharing,
 	sqlite: phoneSqlite,
 };

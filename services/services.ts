@@ -4,6 +4,7 @@ import type { BillingService } from "./billing/billing";
 import type { DirectionService } from "./direction/direction";
 import type { FileService } from "./files/files";
 import type { Keychain } from "./keychain/keychain";
+import type { Printer } from "./printer/printer";
 import type { SharingService } from "./sharing/sharing";
 import type { SqliteService } from "./sqlite/sqlite";
 
@@ -16,6 +17,7 @@ export interface Services {
 	direction: DirectionService;
 	files: FileService;
 	keychain: Keychain;
+	printer: Printer;
 	sharing: SharingService;
 	sqlite: SqliteService;
 }

@@ -7,6 +7,7 @@ import type { Services } from "@/services/services";
 import { createLocalStore } from "../local-store";
 import { browserAddressBook } from "./address-book";
 import { addresses, switchboard } from "./page-state";
+import { browserPrinter } from "./printer";
 import { browserSharing } from "./sharing";
 import { browserStorage } from "./storage";
 
@@ -21,6 +22,7 @@ const services: Services = {
 		apply: async (rightToLeft) =>
 			useDirection.setState({ dir: rightToLeft ? "rtl" : "ltr" }),
 	},
+	printer: browserPrinter,
 	sharing: browserSharing,
 };
 

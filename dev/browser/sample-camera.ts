@@ -61,6 +61,10 @@ function streamPicture(openWebcam: () => Promise<MediaStream>): MediaStream {
 
 	drawFrame();
 	const stream = canvas.captureStream();
+	// expo-camera mirrors the preview unless the track says that it faces away.
+	const [track] = stream.getVideoTracks();
+	const getSettings = track.getSettings.bind(track);
+	track.getSettings = () => ({ ...getSettings(), facingMode: "environment" });
 	const timer = setInterval(() => {
 		if (stream.active) return drawFrame();
 		clearInterval(timer);

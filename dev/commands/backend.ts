@@ -3,6 +3,7 @@ import { devAddresses } from "../addresses";
 import { startDevBackend } from "../backend/start";
 import { traceRoutes } from "../backend/traces";
 import { DEV_FOLDER } from "./public-files";
+import { printerRoutes } from "../printer/routes";
 
 /** Starts the backend for the app served on `appPort`, and gives the way to stop it. */
 export async function startBackendFor(
@@ -22,5 +23,6 @@ export async function startBackendFor(
 		settings: { LIMIT_SIGN_INS_PER_IP: "10000", LIMIT_MAILS_PER_IP: "10000" },
 	});
 	backend.controls.use(traceRoutes(databaseUrl, logFile));
+	backend.controls.use(printerRoutes);
 	return backend.stop;
 }

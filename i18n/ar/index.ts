@@ -6,6 +6,7 @@ import { common } from "./common";
 import { contacts } from "./contacts";
 import { deletion } from "./deletion";
 import { designer } from "./designer";
+import { documents } from "./documents";
 import { library } from "./library";
 import { paywall } from "./paywall";
 import { problems } from "./problems";
@@ -24,6 +25,7 @@ export const strings = {
 	common,
 	deletion,
 	designer,
+	documents,
 	library,
 	paywall,
 	problems,

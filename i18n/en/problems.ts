@@ -24,6 +24,8 @@ export const problems = {
 	storage_full: "This phone’s storage is full. Free some space and try again.",
 	archive_too_large:
 		"Your library is over 3.8 GB, too large for one zip. Share and delete your largest documents, then try again.",
+	document_full:
+		"A document holds up to 50 pages. Save this one, then start another.",
 	library_closed: "This account is no longer open on this phone.",
 	purchase_failed: "The purchase didn’t go through.",
 	nothing_to_restore: "No active subscription was found.",
