@@ -15,8 +15,8 @@ import { MAX_PAGES } from "@/core/pages/page";
 import { useDraft } from "@/hooks/useDraft";
 import { useLiveOutline } from "@/hooks/useLiveOutline";
 import { usePageCapture } from "@/hooks/usePageCapture";
-import { setPreference, usePreference } from "@/stores/session";
 import { showToast } from "@/stores/overlays";
+import { setPreference, usePreference } from "@/stores/session";
 import { LastPage } from "./LastPage";
 import { LiveOutline } from "./LiveOutline";
 

@@ -23,8 +23,11 @@ export type FoundPage = {
 /** Gives the photo scaled down, with averaging, until its longer side is at most `side`. */
 export type ScaledPhoto = (side: number) => Pixels;
 
-/** At this size print is a blur, and the page's sides are the longest lines left. */
-export const SEARCH_SIDE = 160;
+/**
+ * At the first size print is a blur, and the page's sides are the longest lines left.
+ * The others show borders that are too fine or too short for it.
+ */
+export const SEARCH_SIDES = [160, 240, 320];
 export const REFINE_SIDE = 640;
 
 const LINES = 22;
@@ -32,33 +35,43 @@ const OUTLINES = 20;
 const LEAST_CERTAINTY = 0.3;
 const CONFIDENT = 0.55;
 
-/** The quick search, for the live outline. It looks for four lines, since a finger or a shadow breaks a contour. */
+/** The quick search, for the live outline. */
 export function detectInPreview(photo: ScaledPhoto): FoundPage | null {
-	const channels = splitChannels(photo(SEARCH_SIDE));
+	const best = search(photo(SEARCH_SIDES[0]));
+	return (
+		best && { corners: best.corners, confident: best.certainty >= CONFIDENT }
+	);
+}
+
+/** The thorough search, for a photo that is kept. It looks closer while in doubt, then fits the sides again. */
+export function detectInShot(photo: ScaledPhoto): FoundPage | null {
+	let best: Verdict | null = null;
+	for (const side of SEARCH_SIDES) {
+		const found = search(photo(side));
+		if (found && found.rank > (best?.rank ?? 0)) best = found;
+		if (best && best.certainty >= CONFIDENT) break;
+	}
+	if (!best) return null;
+	const large = photo(REFINE_SIDE);
+	const reach = Math.ceil(
+		(1.5 * Math.max(large.width, large.height)) / SEARCH_SIDES[0],
+	);
+	const corners = refineCorners(large, toPixels(best.corners, large), reach);
+	return {
+		corners: toFractions(corners, large),
+		confident: best.certainty >= CONFIDENT,
+	};
+}
+
+/** Looks for four lines, since a finger or a shadow breaks a contour. */
+function search(pixels: Pixels): Verdict | null {
+	const channels = splitChannels(pixels);
 	const edges = findEdges(channels);
 	const [best] = proposeOutlines(edges, findLines(edges, LINES), OUTLINES)
 		.map((outline) => judge(channels, outline))
 		.filter(({ certainty }) => certainty >= LEAST_CERTAINTY)
 		.sort((a, b) => b.rank - a.rank);
-	return best
-		? {
-				corners: best.corners,
-				confident: best.certainty >= CONFIDENT,
-				...{ c: best.certainty, r: best.rank },
-			}
-		: null;
-}
-
-/** The thorough search, for a photo that is kept: the sides are fitted again on a larger copy. */
-export function detectInShot(photo: ScaledPhoto): FoundPage | null {
-	const rough = detectInPreview(photo);
-	if (!rough) return null;
-	const large = photo(REFINE_SIDE);
-	const reach = Math.ceil(
-		(1.5 * Math.max(large.width, large.height)) / SEARCH_SIDE,
-	);
-	const corners = refineCorners(large, toPixels(rough.corners, large), reach);
-	return { ...rough, corners: toFractions(corners, large) };
+	return best ?? null;
 }
 
 type Verdict = {
@@ -85,5 +98,9 @@ function judge(channels: Channels, outline: Outline): Verdict {
 		y: 0.5,
 	});
 	const strength = outline.score * contrast * (1 - 2 * offCentre ** 2);
-	return { corners, rank: strength, certainty: strength / perimeter };
+	return {
+		corners,
+		rank: strength / (channels.width + channels.height),
+		certainty: strength / perimeter,
+	};
 }
