@@ -68,7 +68,11 @@ function similarity(a: Pixels, b: Pixels): number {
 	// How much lighter a pixel is than those two rows above and below it, in per cent.
 	const detail = ({ data, width }: Pixels, x: number, y: number): number => {
 		const green = (row: number): number => data[(row * width + x) * 4 + 1] + 1;
-		return clamp((200 * green(y)) / (green(y - 2) + green(y + 2)) - 100, -10, 10);
+		return clamp(
+			(200 * green(y)) / (green(y - 2) + green(y + 2)) - 100,
+			-10,
+			10,
+		);
 	};
 	// Starting above zero makes two blank pages alike, whatever their noise.
 	let shared = a.width * a.height;

@@ -2,8 +2,8 @@ import path from "node:path";
 import { devAddresses } from "../addresses";
 import { startDevBackend } from "../backend/start";
 import { traceRoutes } from "../backend/traces";
-import { DEV_FOLDER } from "./public-files";
 import { printerRoutes } from "../printer/routes";
+import { DEV_FOLDER } from "./public-files";
 
 /** Starts the backend for the app served on `appPort`, and gives the way to stop it. */
 export async function startBackendFor(

@@ -70,7 +70,13 @@ export function createDarkroom(kit: SkiaKit): Darkroom {
 					{ corners: found.corners, turns: 0 },
 					LIKENESS_SIZE,
 				);
-				return { ...found, likeness: readPixels(drawing, shrink(drawing, flat, LIKENESS_SIDE)) };
+				return {
+					...found,
+					likeness: readPixels(
+						drawing,
+						shrink(drawing, applyFilter(drawing, flat, "grey"), LIKENESS_SIDE),
+					),
+				};
 			}),
 		findPage: (bytes) =>
 			withPhoto(bytes, (drawing, photo) =>

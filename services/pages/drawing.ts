@@ -74,15 +74,17 @@ export function shrink(
 	side: number,
 ): SkImage {
 	const size = shrinkTo(sizeOf(image), side);
-	return paintImage(drawing, size, (canvas) =>
-		canvas.drawImageRectOptions(
+	return paintImage(drawing, size, (canvas) => {
+		// Drawing into a rectangle would switch the mipmaps off, so the canvas is scaled.
+		canvas.scale(size.width / image.width(), size.height / image.height());
+		canvas.drawImageOptions(
 			image,
-			{ x: 0, y: 0, ...sizeOf(image) },
-			{ x: 0, y: 0, ...size },
+			0,
+			0,
 			drawing.FilterMode.Linear,
 			drawing.MipmapMode.Nearest,
-		),
-	);
+		);
+	});
 }
 
 export function readPixels(
