@@ -27,7 +27,11 @@ export function takePhoto(
 ): Promise<Photo> {
 	return oneShotAtATime(async () => {
 		const shot = await withTimeout(
-			camera.takePictureAsync({ pictureRef: true, shutterSound: !silent }),
+			camera.takePictureAsync({
+				pictureRef: true,
+				imageType: "jpg",
+				shutterSound: !silent,
+			}),
 			SHOT_TIMEOUT_MS,
 		);
 		try {

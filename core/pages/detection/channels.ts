@@ -4,6 +4,8 @@ import type { Pixels, Size } from "@/core/pages/geometry";
 export type Channels = Size & {
 	/** Light and dark, with the print erased. */
 	brightness: Int16Array;
+	/** Light and dark, with the print. */
+	unerased: Int16Array;
 	/** Blue against yellow: white paper on a pale desk differs mostly in this. */
 	tint: Int16Array;
 };
@@ -21,7 +23,13 @@ export function splitChannels({ data, width, height }: Pixels): Channels {
 		brightness[pixel] = (yellow + blue) / 3;
 		tint[pixel] = (blue - yellow / 2) * TINT_GAIN;
 	}
-	return { width, height, brightness: erasePrint(brightness, width), tint };
+	return {
+		width,
+		height,
+		brightness: erasePrint(brightness, width),
+		unerased: brightness,
+		tint,
+	};
 }
 
 /**

@@ -5,9 +5,13 @@ const SAMPLES = 14;
 /** How far to each side of a border its colours are read, in pixels. */
 const REACH = 2.5;
 /** A step of this many grey levels is as convincing as any larger one. */
-const CLEAR_STEP = 14;
+const CLEAR_STEP = 12;
 /** Paper is seldom both darker and yellower than what it lies on. */
 const DARK_PAGE_TRUST = 0.6;
+/** A side that is lighter here and darker there may be a striped card, but is more often clutter. */
+const MIXED_TRUST = 0.35;
+const DARKEST_PAPER = 60;
+const FAINTEST_PRINT = 0.04;
 
 /**
  * For each side, from 0 to 1, how steadily the inside differs from the outside.
@@ -36,6 +40,7 @@ function contrastAcross(
 	let seen = 0;
 	let lighter = 0;
 	let bluer = 0;
+	let anyWay = 0;
 	for (let sample = 0; sample < SAMPLES; sample++) {
 		const { x, y } = between(from, to, (sample + 0.5) / SAMPLES);
 		const inside = indexOf(x - out.x * REACH, y - out.y * REACH);
@@ -47,11 +52,36 @@ function contrastAcross(
 		// Signs are kept, so that steps which point both ways cancel out.
 		lighter += light / scale;
 		bluer += blue / scale;
+		anyWay += Math.hypot(light, blue) / scale;
 		seen++;
 	}
 	if (seen < SAMPLES / 4) return null;
-	return (
-		(Math.hypot(lighter, bluer) / seen) *
-		(lighter + bluer < 0 && lighter < 0 ? DARK_PAGE_TRUST : 1)
-	);
+	const oneWay =
+		Math.hypot(lighter, bluer) *
+		(lighter + bluer < 0 && lighter < 0 ? DARK_PAGE_TRUST : 1);
+	return (oneWay + MIXED_TRUST * (anyWay - oneWay)) / seen;
+}
+
+/** The share of the inside that holds print on a light ground, which desks and floors lack. */
+export function printInside(
+	{ width, height, brightness, unerased }: Channels,
+	[a, b, c, d]: Quad,
+): number {
+	let printed = 0;
+	for (let row = 2; row < SAMPLES + 2; row++) {
+		const left = between(a, d, row / (SAMPLES + 3));
+		const right = between(b, c, row / (SAMPLES + 3));
+		for (let column = 2; column < SAMPLES + 2; column++) {
+			const x = left.x + ((right.x - left.x) * column) / (SAMPLES + 3);
+			const y = left.y + ((right.y - left.y) * column) / (SAMPLES + 3);
+			if (x < 0 || y < 0 || x >= width || y >= height) continue;
+			const pixel = (y | 0) * width + (x | 0);
+			if (
+				brightness[pixel] > DARKEST_PAPER &&
+				unerased[pixel] < brightness[pixel] * (1 - FAINTEST_PRINT)
+			)
+				printed++;
+		}
+	}
+	return printed / SAMPLES ** 2;
 }

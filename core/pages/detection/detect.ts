@@ -7,7 +7,7 @@ import {
 	toPixels,
 } from "@/core/pages/geometry";
 import { type Channels, splitChannels } from "./channels";
-import { sideContrasts } from "./contrast";
+import { printInside, sideContrasts } from "./contrast";
 import { findEdges } from "./edges";
 import { findLines } from "./lines";
 import { type Outline, proposeOutlines } from "./outlines";
@@ -25,19 +25,24 @@ export type ScaledPhoto = (side: number) => Pixels;
 
 /**
  * At the first size print is a blur, and the page's sides are the longest lines left.
- * The others show borders that are too fine or too short for it.
+ * The others show borders that are too fine or too short for it, and keep more
+ * lines, since clutter takes the best places.
  */
-export const SEARCH_SIDES = [160, 240, 320];
+export const SEARCHES = [
+	{ side: 160, lines: 24 },
+	{ side: 240, lines: 60 },
+	{ side: 320, lines: 70 },
+];
 export const REFINE_SIDE = 640;
 
-const LINES = 22;
-const OUTLINES = 20;
-const LEAST_CERTAINTY = 0.3;
+const OUTLINES = 30;
+const LEAST_CERTAINTY = 0.35;
 const CONFIDENT = 0.55;
+const BEYOND_DOUBT = 0.75;
 
 /** The quick search, for the live outline. */
 export function detectInPreview(photo: ScaledPhoto): FoundPage | null {
-	const best = search(photo(SEARCH_SIDES[0]));
+	const best = search(photo, SEARCHES[0]);
 	return (
 		best && { corners: best.corners, confident: best.certainty >= CONFIDENT }
 	);
@@ -46,15 +51,15 @@ export function detectInPreview(photo: ScaledPhoto): FoundPage | null {
 /** The thorough search, for a photo that is kept. It looks closer while in doubt, then fits the sides again. */
 export function detectInShot(photo: ScaledPhoto): FoundPage | null {
 	let best: Verdict | null = null;
-	for (const side of SEARCH_SIDES) {
-		const found = search(photo(side));
+	for (const effort of SEARCHES) {
+		const found = search(photo, effort);
 		if (found && found.rank > (best?.rank ?? 0)) best = found;
-		if (best && best.certainty >= CONFIDENT) break;
+		if (best && best.certainty >= BEYOND_DOUBT) break;
 	}
 	if (!best) return null;
 	const large = photo(REFINE_SIDE);
 	const reach = Math.ceil(
-		(1.5 * Math.max(large.width, large.height)) / SEARCH_SIDES[0],
+		(1.5 * Math.max(large.width, large.height)) / SEARCHES[0].side,
 	);
 	const corners = refineCorners(large, toPixels(best.corners, large), reach);
 	return {
@@ -64,15 +69,25 @@ export function detectInShot(photo: ScaledPhoto): FoundPage | null {
 }
 
 /** Looks for four lines, since a finger or a shadow breaks a contour. */
-function search(pixels: Pixels): Verdict | null {
-	const channels = splitChannels(pixels);
+function search(
+	photo: ScaledPhoto,
+	{ side, lines }: (typeof SEARCHES)[number],
+): Verdict | null {
+	const channels = splitChannels(photo(side));
 	const edges = findEdges(channels);
-	const [best] = proposeOutlines(edges, findLines(edges, LINES), OUTLINES)
+	const [best] = proposeOutlines(edges, findLines(edges, lines), OUTLINES)
 		.map((outline) => judge(channels, outline))
 		.filter(({ certainty }) => certainty >= LEAST_CERTAINTY)
 		.sort((a, b) => b.rank - a.rank);
 	return best ?? null;
 }
+
+/** The contrast assumed for a side along the photo's border. */
+const UNSEEN_SIDE = 0.4;
+const WEAKEST_SIDE_SHARE = 0.3;
+const OFF_CENTRE_COST = 3;
+const ENOUGH_PRINT = 0.1;
+const BLANK_COST = 0.25;
 
 type Verdict = {
 	corners: Quad;
@@ -86,8 +101,15 @@ function judge(channels: Channels, outline: Outline): Verdict {
 	const seen = sideContrasts(channels, outline.corners).filter(
 		(side) => side !== null,
 	);
-	const mean = seen.reduce((sum, side) => sum + side, 0) / 4;
-	const contrast = 0.7 * mean + 0.3 * Math.min(mean, ...seen);
+	const mean =
+		(seen.reduce((sum, side) => sum + side, 0) +
+			UNSEEN_SIDE * (4 - seen.length)) /
+		4;
+	const contrast = mean - WEAKEST_SIDE_SHARE * (mean - Math.min(mean, ...seen));
+	const blankness = Math.max(
+		0,
+		1 - printInside(channels, outline.corners) / ENOUGH_PRINT,
+	);
 	const perimeter = outline.corners.reduce(
 		(sum, corner, index, all) => sum + distance(corner, all[(index + 1) % 4]),
 		0,
@@ -97,10 +119,10 @@ function judge(channels: Channels, outline: Outline): Verdict {
 		x: 0.5,
 		y: 0.5,
 	});
-	const strength = outline.score * contrast * (1 - 2 * offCentre ** 2);
-	return {
-		corners,
-		rank: strength / (channels.width + channels.height),
-		certainty: strength / perimeter,
-	};
+	const strength =
+		outline.score *
+		contrast *
+		(1 - OFF_CENTRE_COST * offCentre ** 2) *
+		(1 - BLANK_COST * blankness);
+	return { corners, rank: strength, certainty: strength / perimeter };
 }

@@ -7,8 +7,9 @@ const ANGLE_DOUBT = 3;
 /** In pixels. Coarse enough that a slightly curled side gathers its votes in one cell. */
 const OFFSET_STEP = 2;
 const FEWEST_VOTES = 4;
+const SHORTEST_RUN = 7;
 /** An edge lies along a line when the cosine between their normals is above this. */
-const ALIGNED = 0.93;
+const ALIGNED = 0.9;
 
 const NORMALS = Array.from({ length: ANGLES }, (_, angle) => ({
 	x: Math.cos((angle * Math.PI) / ANGLES),
@@ -21,15 +22,31 @@ export function findLines(map: EdgeMap, limit: number): Line[] {
 	// Each edge serves one line, which keeps near copies of a strong line out.
 	const taken = new Set<Edge>();
 	for (const rough of vote(map).slice(0, limit * 3)) {
-		const own = edgesAlong(map, rough, 2).filter((edge) => !taken.has(edge));
+		const own = unbroken(
+			edgesAlong(map, rough, 2).filter((edge) => !taken.has(edge)),
+		);
 		if (own.reduce((sum, edge) => sum + edge.weight, 0) < FEWEST_VOTES)
 			continue;
-		const close = edgesAlong(map, fitLine(own), 1);
+		const close = unbroken(edgesAlong(map, fitLine(own), 1));
 		if (close.length < FEWEST_VOTES) continue;
 		for (const edge of close) taken.add(edge);
 		if (lines.push(fitLine(close)) === limit) break;
 	}
 	return lines;
+}
+
+/** Keeps the edges that follow each other without a gap. A few strays far along a line would tilt its fit. */
+function unbroken(edges: Edge[]): Edge[] {
+	const kept: Edge[] = [];
+	let start = 0;
+	for (let end = 1; end <= edges.length; end++) {
+		const last = edges[end - 1];
+		const next = edges[end];
+		if (next && (next.x - last.x) ** 2 + (next.y - last.y) ** 2 <= 4) continue;
+		if (end - start >= SHORTEST_RUN) kept.push(...edges.slice(start, end));
+		start = end;
+	}
+	return kept;
 }
 
 /**
@@ -90,7 +107,12 @@ export function edgesAlong(
 		const side = ((offset - along * (step + 0.5)) / across) | 0;
 		if (side < reach || side >= span - reach) continue;
 		const centre = step * stride + side * sideStride;
-		for (let shift = -reach; shift <= reach; shift++) {
+		// Nearest first: 0, 1, -1, 2, -2.
+		for (
+			let shift = 0;
+			shift <= reach;
+			shift = shift > 0 ? -shift : 1 - shift
+		) {
 			const index = indexAt[centre + shift * sideStride];
 			if (index < 0) continue;
 			const edge = edges[index];

@@ -28,13 +28,15 @@ const OPPOSITE = 0.8;
 const ADJACENT = 0.64;
 const SHORTEST_SIDE = 14;
 const SMALLEST_AREA = 0.04;
-const GAP_COST = 0.6;
+const GAP_COST = 0.5;
 /** A page's edge stops at its corner. One that runs on belongs to a table or a keyboard. */
 const OVERRUN_COST = 1;
 const OVERRUN_FROM = 2;
 const OVERRUN_TO = 12;
 /** The share of a side that must lie on edges. */
 const LEAST_SUPPORT = 0.2;
+/** What each pixel of a side along the photo's border earns. */
+const FRAME_SCORE = 0.2;
 
 export function proposeOutlines(
 	map: EdgeMap,
@@ -110,7 +112,7 @@ function scoreSide(
 	const end = from.position + to.position - start;
 	const length = end - start;
 	if (length < SHORTEST_SIDE) return -Infinity;
-	if (track.isFrame) return 0;
+	if (track.isFrame) return FRAME_SCORE * length;
 	const { running } = track;
 	const support = running[end] - running[start];
 	if (support < LEAST_SUPPORT * length) return -Infinity;
