@@ -23,6 +23,10 @@ function project(platform) {
 		roots: ["<rootDir>/test/screens"],
 		testMatch: ["**/*.jest.tsx"],
 		resolver: "react-native-worklets/jest/resolver.js",
+		testEnvironment: "@shopify/react-native-skia/jestEnv.js",
+		testEnvironmentOptions: {
+			customExportConditions: ["require", "react-native"],
+		},
 		moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
 		transform: { "\\.mjs$": compile, "\\.[jt]sx?$": compile },
 		transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

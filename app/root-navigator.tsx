@@ -19,6 +19,8 @@ import { useIsRightToLeft } from "@/hooks/useLanguage";
 import { LibraryContext } from "@/hooks/useLibrary";
 import { useDevice } from "@/stores/device";
 import { useSession } from "@/stores/session";
+import { CodeScreen } from "./code";
+import { CodeEditScreen, NewCodeScreen } from "./code-edit";
 import { CollectionScreen } from "./collection";
 import { CollectionItemsScreen } from "./collection-items";
 import { ContactScreen } from "./contact";
@@ -92,6 +94,9 @@ export function RootNavigator(): ReactNode {
 					{isEntitled && (
 						<>
 							<Stack.Screen name="home" component={HomeTabs} />
+							<Stack.Screen name="code" component={CodeScreen} />
+							<Stack.Screen name="code_edit" component={CodeEditScreen} />
+							<Stack.Screen name="new_code" component={NewCodeScreen} />
 							<Stack.Screen name="contact" component={ContactScreen} />
 							<Stack.Screen name="contact_edit" component={ContactEditScreen} />
 							<Stack.Screen name="card_review" component={ContactEditScreen} />

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { CodeType } from "@/contract/items";
 import type { ContactFields } from "@/core/contacts/fields";
 
 export type ScanMode = "code" | "card" | "document";
@@ -27,6 +28,9 @@ export type StackRoutes = {
 	contact_edit: { id: string };
 	card_review: { id: string };
 	new_contact: { fields: ContactFields } | undefined;
+	code: { id: string };
+	code_edit: { id: string };
+	new_code: { type: CodeType };
 	collection: { id: string };
 	collection_items: { id: string };
 	pages: undefined;

@@ -1,6 +1,7 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { CODE_TYPES, ITEM_KINDS, SCAN_KINDS } from "@/contract/items";
 import { SYMBOLOGIES } from "@/core/content/symbology";
+import { DOT_STYLES, EYE_STYLES } from "@/core/designer/look";
 import { type Crop, type Doubt, PAGE_FILTERS } from "@/core/pages/page";
 import type { AchievementKey } from "@/core/progress/achievements";
 
@@ -78,8 +79,8 @@ export const codes = sqliteTable("codes", {
 	encoded: text().notNull(),
 	fg: text().notNull(),
 	bg: text().notNull(),
-	dotStyle: text({ enum: ["square", "rounded", "dots"] }).notNull(),
-	eyeStyle: text({ enum: ["square", "rounded", "circle"] }).notNull(),
+	dotStyle: text({ enum: DOT_STYLES }).notNull(),
+	eyeStyle: text({ enum: EYE_STYLES }).notNull(),
 	logoPath: text(),
 	updatedAt: integer(MOMENT).notNull(),
 });

@@ -28,12 +28,16 @@ test("acceptance 12: deleting from the paywall leaves no trace on the phone or t
 	);
 	const entries = unzipSync(zip.bytes);
 	const records = JSON.parse(strFromU8(entries["library.json"]));
-	for (const table of ["scans", "contacts", "collections"])
+	for (const table of ["scans", "contacts", "codes", "collections"])
 		expect(JSON.stringify(records[table])).toContain(CANARY);
 	for (const name of ["contacts.vcf", "contacts.csv", "history.csv"])
 		expect(strFromU8(entries[name])).toContain(CANARY);
 	expect(Object.keys(entries)).toEqual(
-		expect.arrayContaining([records.contacts[0].cardImagePath]),
+		expect.arrayContaining([
+			records.contacts[0].cardImagePath,
+			records.codes[0].logoPath,
+			expect.stringMatching(/code-\d+\.png$/),
+		]),
 	);
 
 	await phone.setOffline(true);

@@ -20,7 +20,7 @@ export function useOpenItem(): (item: ItemRef) => void {
 				return navigation.navigate("document", { id });
 
 			case "code":
-				return;
+				return navigation.navigate("code", { id });
 		}
 	};
 }

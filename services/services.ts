@@ -4,6 +4,7 @@ import type { BillingService } from "./billing/billing";
 import type { DirectionService } from "./direction/direction";
 import type { FileService } from "./files/files";
 import type { Keychain } from "./keychain/keychain";
+import type { PhotoLibrary } from "./photos/photos";
 import type { Printer } from "./printer/printer";
 import type { SharingService } from "./sharing/sharing";
 import type { SqliteService } from "./sqlite/sqlite";
@@ -18,6 +19,7 @@ export interface Services {
 	files: FileService;
 	keychain: Keychain;
 	printer: Printer;
+	photos: PhotoLibrary;
 	sharing: SharingService;
 	sqlite: SqliteService;
 }

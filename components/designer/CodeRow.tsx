@@ -1,17 +1,31 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow, type RowControls } from "@/components/ui/ListRow";
-import { ITEM_ICONS } from "@/constants/icons";
+import { scanTitle } from "@/core/content/title";
 import type { CodeRecord } from "@/db/schema";
+import { useFormat } from "@/hooks/useFormat";
+import { SavedPicture } from "./SavedPicture";
 
 export function CodeRow({
 	record,
 	...controls
 }: RowControls & { record: CodeRecord }): ReactNode {
+	const { t } = useTranslation();
+	const format = useFormat();
+	const title = useMemo(() => scanTitle(record.encoded), [record.encoded]);
 	return (
 		<ListRow
-			title={record.encoded}
-			start={<IconTile icon={ITEM_ICONS.code} />}
+			title={title}
+			details={[
+				t(`common.kinds.${record.type}`),
+				format.date(record.createdAt),
+			]}
+			start={
+				<IconTile>
+					<SavedPicture code={record} />
+				</IconTile>
+			}
 			{...controls}
 		/>
 	);

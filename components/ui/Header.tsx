@@ -14,14 +14,14 @@ interface HeaderProps {
 	end?: ReactNode;
 }
 
-function BackButton(): ReactNode {
+export function BackButton({ onPress }: { onPress?(): void }): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	return (
 		<IconButton
 			icon={useIsRightToLeft() ? ArrowRight : ArrowLeft}
 			label={t("common.back")}
-			onPress={navigation.goBack}
+			onPress={onPress ?? navigation.goBack}
 		/>
 	);
 }

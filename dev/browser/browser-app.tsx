@@ -7,6 +7,7 @@ import type { Services } from "@/services/services";
 import { createLocalStore } from "../local-store";
 import { browserAddressBook } from "./address-book";
 import { addresses, switchboard } from "./page-state";
+import { browserPhotos } from "./photos";
 import { browserPrinter } from "./printer";
 import { browserSharing } from "./sharing";
 import { browserStorage } from "./storage";
@@ -23,6 +24,7 @@ const services: Services = {
 			useDirection.setState({ dir: rightToLeft ? "rtl" : "ltr" }),
 	},
 	printer: browserPrinter,
+	photos: browserPhotos,
 	sharing: browserSharing,
 };
 

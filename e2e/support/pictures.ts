@@ -8,3 +8,9 @@ export function toPng(svg: string | Buffer) {
 export async function photoOfCodes(...codes: Parameters<typeof drawCodes>) {
 	return toPng(await drawCodes(...codes));
 }
+
+export function drawLogo() {
+	return toPng(
+		'<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600"><circle cx="300" cy="300" r="300" fill="#f59e0b"/></svg>',
+	);
+}

@@ -1,10 +1,7 @@
-import { detailsOf, isSecret } from "@/core/content/details";
 import { previewCode } from "@/core/content/preview";
-import { maskSecrets } from "@/core/content/secrets";
+import { searchTextOf } from "@/core/content/search-text";
 import type { ScannedCode } from "@/core/content/symbology";
-import { percentDecoded } from "@/core/links/percent";
 import { localDayOf } from "@/core/progress/streak";
-import { toSearchText } from "@/core/search";
 import { insertItem } from "@/db/items";
 import type { Library } from "@/db/library";
 import type { ScanRecord } from "@/db/schema";
@@ -15,16 +12,6 @@ function newScan(
 	source: ScanRecord["source"],
 ): ScanRecord {
 	const preview = previewCode(raw, symbology);
-	const masked = maskSecrets(raw);
-	const readable = [
-		percentDecoded(masked),
-		(preview.kind === "url" && preview.fields.host) || "",
-		...detailsOf(preview)
-			.filter((detail) => !isSecret(detail))
-			.flatMap(({ name, value }) =>
-				name === "phone" ? [value, value.replace(/\D/g, "")] : value,
-			),
-	];
 	const createdAt = new Date();
 	return {
 		id: newId(),
@@ -35,10 +22,7 @@ function newScan(
 		favourite: false,
 		createdAt,
 		localDay: localDayOf(createdAt),
-		searchText: toSearchText([
-			masked,
-			...readable.filter((text) => !masked.includes(text)),
-		]),
+		searchText: searchTextOf(preview, raw),
 	};
 }
 

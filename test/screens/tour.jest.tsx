@@ -50,6 +50,7 @@ const services = {
 	direction: { async apply() {} },
 	files: createNodeFiles(folder),
 	keychain: { async read() {}, async write() {}, async clear() {} },
+	photos: { isBlocked: async () => false },
 	sqlite: nodeSqlite,
 };
 
@@ -103,6 +104,17 @@ test("every screen renders, from the first launch to deleting the account", asyn
 	await tap("Work");
 	await tap("Add items");
 	await tap("Done");
+	await tapLabelled("Back");
+
+	await tapLabelled("Create");
+	await tap("Joins a network");
+	await type("Network name (SSID)", "Home;Net");
+	await tap("None");
+	await tap("Next");
+	await tapLabelled("Pick the foreground colour");
+	await tap("Done");
+	await tap("Save");
+	await see("Save to photos");
 	await tapLabelled("Back");
 
 	await tapLabelled("Profile");

@@ -1,0 +1,21 @@
+import { Canvas, Group, Picture } from "@shopify/react-native-skia";
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import type { CodeDrawing } from "@/services/designer/draw-code";
+import { CodeFrame } from "./CodeFrame";
+
+/** Leaves a small phone room for the controls below. */
+const SHARE_OF_HEIGHT = 0.27;
+
+export function CodePreview({ drawing }: { drawing: CodeDrawing }): ReactNode {
+	const side = Math.round(useWindowDimensions().height * SHARE_OF_HEIGHT);
+	return (
+		<CodeFrame side={side}>
+			<Canvas style={{ width: side, height: side }}>
+				<Group transform={[{ scale: side / drawing.side }]}>
+					<Picture picture={drawing.picture} />
+				</Group>
+			</Canvas>
+		</CodeFrame>
+	);
+}
