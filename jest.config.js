@@ -20,13 +20,14 @@ function project(platform) {
 	];
 	return {
 		preset: `jest-expo/${platform}`,
-		roots: ["<rootDir>/test/screens"],
-		testMatch: ["**/*.jest.tsx"],
-		resolver: "react-native-worklets/jest/resolver.js",
+		// React Native's environment, with a real Skia to draw with.
 		testEnvironment: "@shopify/react-native-skia/jestEnv.js",
 		testEnvironmentOptions: {
 			customExportConditions: ["require", "react-native"],
 		},
+		roots: ["<rootDir>/test/screens"],
+		testMatch: ["**/*.jest.tsx"],
+		resolver: "react-native-worklets/jest/resolver.js",
 		moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
 		transform: { "\\.mjs$": compile, "\\.[jt]sx?$": compile },
 		transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

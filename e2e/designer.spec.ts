@@ -44,7 +44,10 @@ test("acceptance 8: a Wi-Fi code with a logo scans back, and is shared, edited a
 
 	await phone.setSwitches({ photosDenied: true, diskFull: true });
 	await phone.openLibrary("Codes");
-	await phone.button(/^Home;Net.*\d{4}$/).click();
+	await phone
+		.button(/^Home;Net/)
+		.filter({ has: page.locator("img") })
+		.click();
 	await expect(phone.text("You can still share the code")).toBeVisible();
 	await expect(phone.button("Save to photos")).toBeHidden();
 	await phone.button("Edit").click();

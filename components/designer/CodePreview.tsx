@@ -1,14 +1,17 @@
 import { Canvas, Group, Picture } from "@shopify/react-native-skia";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import type { CodeDrawing } from "@/services/designer/draw-code";
 import { CodeFrame } from "./CodeFrame";
 
-/** Leaves a small phone room for the controls below. */
+/** Of the height above the keyboard. It leaves a small phone room for the controls below. */
 const SHARE_OF_HEIGHT = 0.27;
 
 export function CodePreview({ drawing }: { drawing: CodeDrawing }): ReactNode {
-	const side = Math.round(useWindowDimensions().height * SHARE_OF_HEIGHT);
+	const { height } = useWindowDimensions();
+	const covered = useKeyboardState((keyboard) => keyboard.height);
+	const side = Math.round((height - covered) * SHARE_OF_HEIGHT);
 	return (
 		<CodeFrame side={side}>
 			<Canvas style={{ width: side, height: side }}>

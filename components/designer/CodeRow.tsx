@@ -19,7 +19,7 @@ export function CodeRow({
 			title={title}
 			details={[
 				t(`common.kinds.${record.type}`),
-				format.date(record.createdAt),
+				format.time(record.createdAt),
 			]}
 			start={
 				<IconTile>
