@@ -23,7 +23,9 @@ function project(platform) {
 		roots: ["<rootDir>/test/screens"],
 		testMatch: ["**/*.jest.tsx"],
 		resolver: "react-native-worklets/jest/resolver.js",
-		moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+		moduleNameMapper: {
+			"^@/(.*)$": "<rootDir>/$1",
+		},
 		transform: { "\\.mjs$": compile, "\\.[jt]sx?$": compile },
 		transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
 			pattern.replace(".pnpm|", `.pnpm|${UNCOMPILED_PACKAGES.join("|")}|`),

@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { colors, tw } from "@/constants/theme";
 import { contactLabel } from "@/core/contacts/fields";
 import { updateContact } from "@/db/contacts";
@@ -58,16 +59,27 @@ function ReadingStatus({ contact }: { contact: ContactRecord }): ReactNode {
 export function CardPhoto({ contact }: { contact: ContactRecord }): ReactNode {
 	const { t } = useTranslation();
 	const { files } = useLibrary();
+	// The card is usually in the middle of an upright photo; a tap shows the rest.
+	const [showsWhole, setShowsWhole] = useState(false);
 	if (!contact.cardImagePath) return null;
 	return (
 		<>
-			<Image
-				source={files.uri(contact.cardImagePath)}
-				alt={t("cards.photo")}
-				cachePolicy="none"
-				contentFit="contain"
-				style={tw`h-48 rounded-2xl bg-card`}
-			/>
+			<Touchable
+				aria-label={t("cards.photo")}
+				aria-expanded={showsWhole}
+				onPress={() => setShowsWhole(!showsWhole)}
+			>
+				<Image
+					source={files.uri(contact.cardImagePath)}
+					alt=""
+					cachePolicy="none"
+					contentFit={showsWhole ? "contain" : "cover"}
+					style={[
+						tw`rounded-2xl bg-card`,
+						{ aspectRatio: showsWhole ? 0.75 : 1.7 },
+					]}
+				/>
+			</Touchable>
 			<ReadingStatus contact={contact} />
 		</>
 	);

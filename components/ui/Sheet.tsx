@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
 import { tw } from "@/constants/theme";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { Text } from "./Text";
@@ -54,6 +55,25 @@ function Handle(): ReactNode {
 	return <View style={tw`my-2.5 h-1 w-9 self-center rounded-full bg-muted`} />;
 }
 
+const useOpenSheets = create<string[]>(() => []);
+
+/** Screen readers must be given only one modal view at a time. */
+function useIsTopSheet(open: boolean): boolean {
+	const id = useId();
+	useEffect(() => {
+		if (!open) return;
+		useOpenSheets.setState((ids) => [...ids, id], true);
+		return () =>
+			useOpenSheets.setState(
+				(ids) => ids.filter((other) => other !== id),
+				true,
+			);
+	}, [id, open]);
+	return useOpenSheets(
+		(ids) => open && (!ids.includes(id) || ids.at(-1) === id),
+	);
+}
+
 function SheetPanel({
 	open,
 	onClose,
@@ -64,6 +84,7 @@ function SheetPanel({
 	const sheet = useRef<BottomSheet>(null);
 	const insets = useSafeAreaInsets();
 	const { height } = useWindowDimensions();
+	const isTop = useIsTopSheet(open);
 	useHardwareBack(open, onClose);
 	useEffect(() => {
 		if (!open) sheet.current?.close();
@@ -72,9 +93,9 @@ function SheetPanel({
 	return (
 		<View
 			role="dialog"
-			aria-modal
+			aria-modal={isTop}
 			aria-label={title}
-			aria-hidden={!open}
+			aria-hidden={!isTop}
 			onAccessibilityEscape={onClose}
 			style={[
 				StyleSheet.absoluteFill,

@@ -14,3 +14,7 @@ jest.mock("expo-camera", () => ({
 	...jest.requireActual("expo-camera"),
 	useCameraPermissions: () => [{ granted: true }],
 }));
+jest.mock("@gorhom/bottom-sheet", () => ({
+	__esModule: true,
+	...require("@gorhom/bottom-sheet/mock"),
+}));

@@ -15,7 +15,7 @@ import { createNodeFiles, nodeSqlite } from "@/dev/node-storage";
 import { signedInSession } from "@/stores/session";
 import { scanRecord } from "../support/records";
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 20_000 });
 const folder = mkdtempSync(path.join(tmpdir(), "quadrel-"));
 afterAll(() => {
 	queryClient.clear();
