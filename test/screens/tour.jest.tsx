@@ -4,7 +4,7 @@ import path from "node:path";
 import {
 	act,
 	configure,
-	fireEventAsync,
+	fireEvent,
 	render,
 	screen,
 } from "@testing-library/react-native";
@@ -54,14 +54,14 @@ const services = {
 };
 
 const see = async (text) => (await screen.findAllByText(text)).at(-1);
-const tap = async (text) => fireEventAsync.press(await see(text));
-const tapLabelled = async (label) =>
-	fireEventAsync.press((await screen.findAllByLabelText(label)).at(-1));
+const labelled = async (label) =>
+	(await screen.findAllByLabelText(label)).at(-1);
+const fire = (element, ...event) =>
+	act(async () => void fireEvent(element, ...event));
+const tap = async (text) => fire(await see(text), "press");
+const tapLabelled = async (label) => fire(await labelled(label), "press");
 const type = async (label, text) =>
-	fireEventAsync.changeText(
-		(await screen.findAllByLabelText(label)).at(-1),
-		text,
-	);
+	fire(await labelled(label), "changeText", text);
 
 test("every screen renders, from the first launch to deleting the account", async () => {
 	render(<App services={services} />);
