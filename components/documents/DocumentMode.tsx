@@ -82,7 +82,9 @@ export function DocumentMode(): ReactNode {
 		if (!sighting) return t("documents.hints.searching");
 		if (isTaken) return t("documents.hints.next");
 		return t(
-			sighting.confident ? "documents.hints.found" : "documents.hints.by_hand",
+			sighting.confident && isAutomatic
+				? "documents.hints.found"
+				: "documents.hints.by_hand",
 		);
 	}
 

@@ -8,7 +8,8 @@ import {
 } from "./geometry";
 import type { Crop } from "./page";
 
-const DOTS_PER_POINT = 200 / 72;
+/** Pictures fill 99% of the sheet, which makes this 200 dpi. */
+const DOTS_PER_POINT = 198 / 72;
 /** A till roll, 80 mm, in points. A long receipt keeps this width rather than shrink to a sheet's height. */
 const ROLL_WIDTH = 227;
 /** Focal lengths, as multiples of the photo's longer side. Most phones' main lens is near 0.75. */

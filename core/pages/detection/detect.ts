@@ -26,19 +26,18 @@ export type ScaledPhoto = (side: number) => Pixels;
 /**
  * At the first size print is a blur, and the page's sides are the longest lines left.
  * The others show borders that are too fine or too short for it, and keep more
- * lines, since clutter takes the best places.
+ * lines, since clutter takes the best places. `enough` is the certainty that ends the search.
  */
 export const SEARCHES = [
-	{ side: 160, lines: 24 },
-	{ side: 240, lines: 60 },
-	{ side: 320, lines: 70 },
+	{ side: 160, lines: 40, enough: 0.75 },
+	{ side: 240, lines: 60, enough: 0.6 },
+	{ side: 320, lines: 80, enough: 0 },
 ];
 export const REFINE_SIDE = 640;
 
 const OUTLINES = 30;
 const LEAST_CERTAINTY = 0.35;
 const CONFIDENT = 0.55;
-const BEYOND_DOUBT = 0.75;
 
 /** The quick search, for the live outline. */
 export function detectInPreview(photo: ScaledPhoto): FoundPage | null {
@@ -54,7 +53,7 @@ export function detectInShot(photo: ScaledPhoto): FoundPage | null {
 	for (const effort of SEARCHES) {
 		const found = search(photo, effort);
 		if (found && found.rank > (best?.rank ?? 0)) best = found;
-		if (best && best.certainty >= BEYOND_DOUBT) break;
+		if (best && best.certainty >= effort.enough) break;
 	}
 	if (!best) return null;
 	const large = photo(REFINE_SIDE);
