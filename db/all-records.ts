@@ -20,7 +20,7 @@ export async function forEachPage<Table extends SQLiteTable>(
 		const rows = await db.read((orm) =>
 			orm
 				.select({
-					rowId: sql<number>`rowid`,
+					rowId: sql<number>`rowid`.as("row_id"),
 					record: getTableColumns<SQLiteTable>(table),
 				})
 				.from<SQLiteTable>(table)

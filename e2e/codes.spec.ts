@@ -1,11 +1,7 @@
-import sharp from "sharp";
 import { CODE_SAMPLES, drawCodes } from "@/dev/samples/codes";
+import { toPng } from "./support/pictures";
 import { expect, test } from "./support/test";
 
-const asPng = async (svg) =>
-	sharp(Buffer.from(await svg))
-		.png()
-		.toBuffer();
 const resultSheet = (page) => page.getByRole("dialog", { name: "Scan result" });
 
 async function closeResult(page) {
@@ -77,7 +73,7 @@ test("a danger asks again or cannot be opened, a password is masked, and a batch
 	await phone.button("Cancel").click();
 	await closeResult(page);
 
-	await phone.showCamera(await asPng(drawCodes(["javascript:alert(1)"])));
+	await phone.showCamera(await toPng(drawCodes(["javascript:alert(1)"])));
 	await expect(sheet.getByText("Quadrel won’t open this")).toBeVisible();
 	await expect(sheet.getByRole("button", { name: /Open/ })).toHaveCount(0);
 	await closeResult(page);
@@ -97,7 +93,7 @@ test("a danger asks again or cannot be opened, a password is masked, and a batch
 
 	await page.getByRole("switch", { name: "Batch mode" }).click();
 	await phone.showCamera(
-		await asPng(
+		await toPng(
 			drawCodes(["Shelf 1"], ["BIN-7", "Code39"], ["Shelf 2", "DataMatrix"]),
 		),
 	);
@@ -115,7 +111,7 @@ test("acceptance 3: photos are scanned, even with the camera denied", async ({
 	await expect(phone.button("Open Settings")).toBeVisible();
 	const sheet = resultSheet(page);
 
-	await scanPhoto(phone, asPng(CODE_SAMPLES["code-product"]()));
+	await scanPhoto(phone, toPng(CODE_SAMPLES["code-product"]()));
 	await expect(sheet.getByRole("heading", { name: "Product" })).toBeVisible();
 	await expect(sheet).toContainText("EAN-13");
 	await expect(sheet).toContainText("2001234567893");
@@ -124,13 +120,13 @@ test("acceptance 3: photos are scanned, even with the camera denied", async ({
 	const whiteOnClear = (await drawCodes(["First"], ["Second"]))
 		.replace(/<rect[^>]*>/g, "")
 		.replaceAll("#0b1020", "#fff");
-	await scanPhoto(phone, asPng(whiteOnClear));
+	await scanPhoto(phone, toPng(whiteOnClear));
 	await phone.button(/^Second/).click();
 	await expect(sheet).toContainText("Second");
 	await closeResult(page);
 	await phone.button("Save all to History").click();
 
-	await scanPhoto(phone, asPng(drawCodes()));
+	await scanPhoto(phone, toPng(drawCodes()));
 	await expect(phone.text("No code found")).toBeVisible();
 	await phone.pickPhotos(
 		() => phone.button("Choose another photo").click(),

@@ -28,15 +28,25 @@ test("acceptance 12: deleting from the paywall leaves no trace on the phone or t
 	);
 	const entries = unzipSync(zip.bytes);
 	const records = JSON.parse(strFromU8(entries["library.json"]));
-	for (const table of ["scans", "contacts", "codes", "collections"])
+	for (const table of [
+		"scans",
+		"documents",
+		"drafts",
+		"codes",
+		"contacts",
+		"collections",
+	])
 		expect(JSON.stringify(records[table])).toContain(CANARY);
 	for (const name of ["contacts.vcf", "contacts.csv", "history.csv"])
 		expect(strFromU8(entries[name])).toContain(CANARY);
 	expect(Object.keys(entries)).toEqual(
 		expect.arrayContaining([
-			records.contacts[0].cardImagePath,
 			records.codes[0].logoPath,
 			expect.stringMatching(/code-\d+\.png$/),
+			records.documents[0].pdfPath,
+			...records.documents[0].pageImagePaths,
+			records.draft_pages[0].photoPath,
+			records.contacts[0].cardImagePath,
 		]),
 	);
 

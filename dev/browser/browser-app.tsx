@@ -9,8 +9,11 @@ import { browserAddressBook } from "./address-book";
 import { addresses, switchboard } from "./page-state";
 import { browserPhotos } from "./photos";
 import { browserPrinter } from "./printer";
+import { fillHistory } from "./sample-scans";
 import { browserSharing } from "./sharing";
 import { browserStorage } from "./storage";
+
+Object.assign(globalThis, { fillHistory });
 
 const useDirection = create(() => ({ dir: "ltr" }));
 

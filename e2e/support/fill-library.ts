@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { drawCard } from "@/dev/samples/cards";
+import { PAGE_SAMPLES } from "@/dev/samples/pages";
 import type { Phone } from "./phone";
 import { drawLogo, toPng } from "./pictures";
 
@@ -8,6 +9,17 @@ export async function fillLibrary(phone: Phone, word: string) {
 	await phone.scanPhotoOf(word);
 	await phone.addToNewCollection(word);
 	await phone.closeSheet();
+
+	const page = await toPng(await PAGE_SAMPLES["lease-page-1"]());
+	await phone.choice("Document").click();
+	await phone.pickPhotos(() => phone.button("From photo").click(), page);
+	await phone.field("Name").fill(word);
+	await phone.button(/^Save PDF/).click();
+	await expect(phone.button("Share PDF")).toBeVisible({ timeout: 60_000 });
+	await phone.button("Back").click();
+	await phone.pickPhotos(() => phone.button("From photo").click(), page);
+	await phone.field("Name").fill(`${word} draft`);
+	await phone.button("Back").click();
 
 	await phone.choice("Card").click();
 	await phone.pickPhotos(

@@ -1,8 +1,10 @@
 import sharp from "sharp";
 import { drawCodes } from "@/dev/samples/codes";
 
-export function toPng(svg: string | Buffer) {
-	return sharp(Buffer.from(svg)).png().toBuffer();
+export async function toPng(svg) {
+	return sharp(Buffer.from(await svg))
+		.png()
+		.toBuffer();
 }
 
 export async function photoOfCodes(...codes: Parameters<typeof drawCodes>) {

@@ -13,7 +13,7 @@ import { queryClient } from "@/config/query-client";
 import { insertItem } from "@/db/items";
 import { createNodeFiles, nodeSqlite } from "@/dev/node-storage";
 import { signedInSession } from "@/stores/session";
-import { scanRecord } from "../support/records";
+import { insertDocumentAndDraft, scanRecord } from "../support/records";
 
 configure({ asyncUtilTimeout: 20_000 });
 const folder = mkdtempSync(path.join(tmpdir(), "quadrel-"));
@@ -96,6 +96,21 @@ test("every screen renders, from the first launch to deleting the account", asyn
 	await tap("Done");
 	await tap("Delete");
 
+	await act(() => signedInSession().library.db.write(insertDocumentAndDraft));
+	await tap("Documents");
+	await tap("Lease");
+	await see("Share PDF");
+	await tapLabelled("Back");
+	await tapLabelled("Scan");
+	await tap("Code");
+	await tap("Unsaved document");
+	await tapLabelled("Page 1");
+	await tap("Adjust corners");
+	await see("Whole photo");
+	await tapLabelled(/^(Close|Cancel)$/);
+	await tapLabelled("Back");
+
+	await tapLabelled("Library");
 	await tap("Contacts");
 	await tap("Jonas Brandt");
 	await see("Save to phone contacts");
