@@ -18,3 +18,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 	__esModule: true,
 	...require("@gorhom/bottom-sheet/mock"),
 }));
+// The decoder's web view would ask Metro for its page.
+jest.mock("@/services/decoder/page/DecoderPage", () => ({
+	default: () => null,
+}));
