@@ -70,9 +70,3 @@ export const answerSchema = z.object({
 	citedItemIds: z.array(id).max(MAX_SUMMARIES),
 });
 export type Answer = z.infer<typeof answerSchema>;
-
-export function citingOnly(items: Summary[], answer: Answer): Answer {
-	const sent = new Set(items.map((item) => item.id));
-	const cited = answer.citedItemIds.filter((itemId) => sent.has(itemId));
-	return { ...answer, citedItemIds: [...new Set(cited)] };
-}

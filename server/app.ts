@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 import express, { type Express } from "express";
 import helmet from "helmet";
 import { accountRoutes } from "./accounts/routes";
+import { assistantRoutes } from "./assistant/routes";
 import { authRoutes, providerRoutes } from "./auth/routes";
 import { cardRoutes } from "./cards/routes";
 import type { Context } from "./context";
@@ -56,6 +57,7 @@ export function createApp(context: Context): Express {
 	app.use(authRoutes(context));
 	app.use(accountRoutes(context));
 	app.use(cardRoutes(context));
+	app.use(assistantRoutes(context));
 	app.use(() => {
 		throw new Refusal("not_found");
 	});

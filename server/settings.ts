@@ -71,6 +71,7 @@ const settingsSchema = z.object({
 	LIMIT_TRIES_PER_ADDRESS: count.default(10),
 	LIMIT_UPDATES_PER_ACCOUNT: count.default(600),
 	LIMIT_CARDS_PER_ACCOUNT: count.default(1000),
+	LIMIT_QUESTIONS_PER_ACCOUNT: count.default(300),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
