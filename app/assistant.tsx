@@ -12,7 +12,11 @@ import { Loading } from "@/components/ui/Loading";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { tw } from "@/constants/theme";
-import { useAskQuestion, useClearThread, useThread } from "@/hooks/useAssistant";
+import {
+	useAskQuestion,
+	useClearThread,
+	useThread,
+} from "@/hooks/useAssistant";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 export function AssistantScreen(): ReactNode {
@@ -32,19 +36,42 @@ export function AssistantScreen(): ReactNode {
 				header={
 					<TabHeader
 						title={t("common.tabs.assistant")}
-						end={messages.length > 0 && <IconButton icon={Trash} variant="filled" label={t("assistant.clear")} onPress={clearing.run} />}
+						end={
+							messages.length > 0 && (
+								<IconButton
+									icon={Trash}
+									variant="filled"
+									label={t("assistant.clear")}
+									onPress={clearing.run}
+								/>
+							)
+						}
 					/>
 				}
 				footer={
 					<>
-						{!isOnline && <Notice tone="caution" icon={WifiOff} message={t("assistant.offline")} />}
+						{!isOnline && (
+							<Notice
+								tone="caution"
+								icon={WifiOff}
+								message={t("assistant.offline")}
+							/>
+						)}
 						<Composer canAsk={canAsk} onAsk={asking.run} />
 					</>
 				}
 			>
 				{!thread.data && <Loading query={thread} />}
-				{thread.data?.length === 0 && <EmptyThread canAsk={canAsk} onAsk={(text) => asking.run({ text })} />}
-				{messages.length > 0 && <Thread messages={messages} lastError={asking.error} onRetry={canAsk ? asking.run : undefined} />}
+				{thread.data?.length === 0 && (
+					<EmptyThread canAsk={canAsk} onAsk={(text) => asking.run({ text })} />
+				)}
+				{messages.length > 0 && (
+					<Thread
+						messages={messages}
+						lastError={asking.error}
+						onRetry={canAsk ? asking.run : undefined}
+					/>
+				)}
 			</Screen>
 		</KeyboardAvoidingView>
 	);

@@ -17,7 +17,8 @@ export async function readThread(orm: Orm): Promise<ThreadMessage[]> {
 	const ids = [...new Set(messages.flatMap((message) => message.citedItemIds))];
 	const items = new Map<string, Item>();
 	for (const kind of ITEM_KINDS) {
-		for (const record of await findItems(orm, kind, ids)) items.set(record.id, { kind, record } as Item);
+		for (const record of await findItems(orm, kind, ids))
+			items.set(record.id, { kind, record } as Item);
 	}
 	return messages.map((message) => ({
 		...message,
@@ -26,22 +27,38 @@ export async function readThread(orm: Orm): Promise<ThreadMessage[]> {
 }
 
 /** Puts a message at the end, moving it there if it is in the thread, and prunes the oldest. */
-export async function appendMessage(orm: Orm, message: Omit<ChatMessageRecord, "createdAt">): Promise<void> {
+export async function appendMessage(
+	orm: Orm,
+	message: Omit<ChatMessageRecord, "createdAt">,
+): Promise<void> {
 	await orm.delete(chatMessages).where(eq(chatMessages.id, message.id));
 	await orm.insert(chatMessages).values({ ...message, createdAt: new Date() });
 	await orm
 		.delete(chatMessages)
-		.where(sql`rowid NOT IN (SELECT rowid FROM ${chatMessages} ORDER BY rowid DESC LIMIT ${MAX_MESSAGES})`);
+		.where(
+			sql`rowid NOT IN (SELECT rowid FROM ${chatMessages} ORDER BY rowid DESC LIMIT ${MAX_MESSAGES})`,
+		);
 }
 
 /** False if the message is gone. */
-export async function setMessageStatus(orm: Orm, id: string, status: ChatMessageRecord["status"]): Promise<boolean> {
-	const changed = await orm.update(chatMessages).set({ status }).where(eq(chatMessages.id, id)).returning({ id: chatMessages.id });
+export async function setMessageStatus(
+	orm: Orm,
+	id: string,
+	status: ChatMessageRecord["status"],
+): Promise<boolean> {
+	const changed = await orm
+		.update(chatMessages)
+		.set({ status })
+		.where(eq(chatMessages.id, id))
+		.returning({ id: chatMessages.id });
 	return changed.length > 0;
 }
 
 export async function failUnansweredQuestions(orm: Orm): Promise<void> {
-	await orm.update(chatMessages).set({ status: "failed" }).where(eq(chatMessages.status, "sending"));
+	await orm
+		.update(chatMessages)
+		.set({ status: "failed" })
+		.where(eq(chatMessages.status, "sending"));
 }
 
 export async function deleteThread(orm: Orm): Promise<void> {

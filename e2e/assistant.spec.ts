@@ -2,7 +2,8 @@ import { expect, test } from "./support/test";
 
 async function addContact(phone, fields) {
 	await phone.button("Add by hand").click();
-	for (const [label, value] of Object.entries(fields)) await phone.field(label).fill(value);
+	for (const [label, value] of Object.entries(fields))
+		await phone.field(label).fill(value);
 	await phone.button("Save").click();
 	await phone.field("Name").waitFor({ state: "detached" });
 }
@@ -12,20 +13,33 @@ async function ask(phone, question) {
 	await phone.button("Send").click();
 }
 
-test("acceptance 11: the answer cites who works at a bank, and the citation opens the contact", async ({ phone }) => {
+test("acceptance 11: the answer cites who works at a bank, and the citation opens the contact", async ({
+	phone,
+}) => {
 	await phone.start();
 	await phone.choice("Card").click();
-	await addContact(phone, { Name: "Dana Whitfield", Company: "Northwind Savings & Loan" });
-	await addContact(phone, { Name: "Leon Banks", Title: "Florist", Phone: "+44 113 496 0000" });
+	await addContact(phone, {
+		Name: "Dana Whitfield",
+		Company: "Northwind Savings & Loan",
+	});
+	await addContact(phone, {
+		Name: "Leon Banks",
+		Title: "Florist",
+		Phone: "+44 113 496 0000",
+	});
 	await addContact(phone, { Name: "Omar Haddad", Company: "Kestrel Software" });
 
 	await phone.tab("Assistant").click();
 	await ask(phone, "Who works at a bank?");
 	await phone.button("Not now").click();
-	await expect(phone.field("Your question")).toHaveValue("Who works at a bank?");
+	await expect(phone.field("Your question")).toHaveValue(
+		"Who works at a bank?",
+	);
 	await phone.button("Send").click();
 	await phone.button("Allow").click();
-	await expect(phone.text("Dana Whitfield · Northwind Savings & Loan")).toBeVisible();
+	await expect(
+		phone.text("Dana Whitfield · Northwind Savings & Loan"),
+	).toBeVisible();
 	await expect(phone.text(/Leon|Omar/)).toHaveCount(0);
 	await ask(phone, "what's leon's number");
 	await expect(phone.text("Leon Banks · +44 113 496 0000")).toBeVisible();
@@ -45,7 +59,10 @@ test("acceptance 11: the answer cites who works at a bank, and the citation open
 	await expect(phone.text("Ask about your library")).toBeVisible();
 });
 
-test("a question waits out being offline, a lost server and a kill, and sends no password", async ({ phone, page }) => {
+test("a question waits out being offline, a lost server and a kill, and sends no password", async ({
+	phone,
+	page,
+}) => {
 	await phone.start();
 	await phone.scanPhotoOf("WIFI:T:WPA;S:Harbour Cafe;P:hunter2secret;;");
 	await phone.closeSheet();
@@ -73,7 +90,10 @@ test("a question waits out being offline, a lost server and a kill, and sends no
 	await phone.tab("Assistant").click();
 	await expect(phone.text("This question wasn’t answered.")).toBeVisible();
 
-	const [request] = await Promise.all([page.waitForRequest("**/ai/ask"), phone.button("Retry").click()]);
+	const [request] = await Promise.all([
+		page.waitForRequest("**/ai/ask"),
+		phone.button("Retry").click(),
+	]);
 	expect(request.postData()).toContain("Harbour Cafe");
 	expect(request.postData()).not.toContain("hunter2secret");
 	await expect(phone.text("Passwords stay on your phone")).toBeVisible();

@@ -35,6 +35,7 @@ test("acceptance 12: deleting from the paywall leaves no trace on the phone or t
 		"codes",
 		"contacts",
 		"collections",
+		"chat_messages",
 	])
 		expect(JSON.stringify(records[table])).toContain(CANARY);
 	for (const name of ["contacts.vcf", "contacts.csv", "history.csv"])

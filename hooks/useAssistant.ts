@@ -2,7 +2,11 @@ import { useIsFocused } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { deleteThread, readThread, type ThreadMessage } from "@/db/chat-messages";
+import {
+	deleteThread,
+	readThread,
+	type ThreadMessage,
+} from "@/db/chat-messages";
 import { askQuestion, type Question } from "@/flows/assistant/ask-question";
 import { ask } from "@/stores/overlays";
 import { startOfLocalWeek } from "@/utils/week";
@@ -13,7 +17,9 @@ import { useLibrary, useLibraryQuery } from "./useLibrary";
 import { useServices } from "./useServices";
 
 export function useThread(): UseQueryResult<ThreadMessage[]> {
-	return useLibraryQuery(["thread"], readThread, { subscribed: useIsFocused() });
+	return useLibraryQuery(["thread"], readThread, {
+		subscribed: useIsFocused(),
+	});
 }
 
 /** `error` is why the thread's last question got no answer. One that could not be saved is a toast. */
@@ -32,7 +38,12 @@ export function useAskQuestion(): Action<Question> {
 			question.onSaved?.();
 		}
 		const weekStart = startOfLocalWeek(new Date());
-		await askQuestion(services, library, { ...question, onSaved }, { locale, weekStart }).catch((failure) => {
+		await askQuestion(
+			services,
+			library,
+			{ ...question, onSaved },
+			{ locale, weekStart },
+		).catch((failure) => {
 			if (!isSaved) throw failure;
 			setError(failure);
 		});

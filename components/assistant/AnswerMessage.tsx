@@ -6,7 +6,11 @@ import { tw } from "@/constants/theme";
 import type { ThreadMessage } from "@/db/chat-messages";
 import { Citation } from "./Citation";
 
-export function AnswerMessage({ message }: { message: ThreadMessage }): ReactNode {
+export function AnswerMessage({
+	message,
+}: {
+	message: ThreadMessage;
+}): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<View style={tw`items-start gap-2 py-2`}>
@@ -19,8 +23,13 @@ export function AnswerMessage({ message }: { message: ThreadMessage }): ReactNod
 						item ? (
 							<Citation key={id} item={item} />
 						) : (
-							<View key={id} style={tw`min-h-11 justify-center rounded-full border border-sheet px-4`}>
-								<Text variant="note" color="muted">{t("assistant.deleted_item")}</Text>
+							<View
+								key={id}
+								style={tw`min-h-11 justify-center rounded-full border border-sheet px-4`}
+							>
+								<Text variant="note" color="muted">
+									{t("assistant.deleted_item")}
+								</Text>
 							</View>
 						),
 					)}

@@ -23,7 +23,14 @@ export function Citation({ item }: { item: Item }): ReactNode {
 			style={tw`min-h-11 max-w-full flex-row items-center gap-2 rounded-full border border-border bg-card px-4`}
 		>
 			<Icon size={18} color={colors.link} style={tw`shrink-0`} />
-			<UserText variant="label" color="link" numberOfLines={1} style={tw`shrink`}>
+			<UserText
+				variant="label"
+				color="link"
+				numberOfLines={1}
+				// The end of a host says whose it is.
+				ellipsizeMode={type === "url" ? "head" : "tail"}
+				style={tw`shrink`}
+			>
 				{title || t(type ? `common.kinds.${type}` : "cards.unread")}
 			</UserText>
 		</Touchable>

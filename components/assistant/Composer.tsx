@@ -37,10 +37,20 @@ export function Composer({ canAsk, onAsk }: ComposerProps): ReactNode {
 					enterKeyHint="send"
 					submitBehavior="submit"
 					onSubmitEditing={send}
-					error={isTooLong ? t("assistant.too_long", { length, max: MAX_QUESTION_LENGTH }) : undefined}
+					error={
+						isTooLong
+							? t("assistant.too_long", { length, max: MAX_QUESTION_LENGTH })
+							: undefined
+					}
 				/>
 			</View>
-			<IconButton icon={ArrowUp} variant="active" label={t("assistant.send")} disabled={!canSend} onPress={send} />
+			<IconButton
+				icon={ArrowUp}
+				variant="active"
+				label={t("assistant.send")}
+				disabled={!canSend}
+				onPress={send}
+			/>
 		</View>
 	);
 }

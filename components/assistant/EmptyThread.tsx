@@ -16,20 +16,30 @@ interface EmptyThreadProps {
 export function EmptyThread({ canAsk, onAsk }: EmptyThreadProps): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled" contentContainerStyle={tw`grow justify-center`}>
+		<ScrollView
+			keyboardDismissMode="on-drag"
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={tw`grow justify-center`}
+		>
 			<View>
-				<EmptyState icon={Sparkles} title={t("assistant.empty_title")} message={t("assistant.empty_message")} />
+				<EmptyState
+					icon={Sparkles}
+					title={t("assistant.empty_title")}
+					message={t("assistant.empty_message")}
+				/>
 			</View>
 			<View style={tw`items-center gap-2 px-6`}>
-				{EXAMPLES.map((name) => t(`assistant.examples.${name}`)).map((example) => (
-					<TextButton
-						key={example}
-						label={example}
-						disabled={!canAsk}
-						onPress={() => onAsk(example)}
-						style={tw`max-w-full rounded-3xl border border-border bg-card px-4 py-2`}
-					/>
-				))}
+				{EXAMPLES.map((name) => t(`assistant.examples.${name}`)).map(
+					(example) => (
+						<TextButton
+							key={example}
+							label={example}
+							disabled={!canAsk}
+							onPress={() => onAsk(example)}
+							style={tw`max-w-full rounded-3xl border border-border bg-card px-4 py-2`}
+						/>
+					),
+				)}
 			</View>
 		</ScrollView>
 	);

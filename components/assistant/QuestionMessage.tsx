@@ -16,7 +16,11 @@ interface QuestionMessageProps {
 	onRetry?(message: ThreadMessage): void;
 }
 
-export function QuestionMessage({ message, error, onRetry }: QuestionMessageProps): ReactNode {
+export function QuestionMessage({
+	message,
+	error,
+	onRetry,
+}: QuestionMessageProps): ReactNode {
 	const { t } = useTranslation();
 	// On a full disk the failure itself cannot be stored.
 	const status = error ? "failed" : message.status;
@@ -28,14 +32,23 @@ export function QuestionMessage({ message, error, onRetry }: QuestionMessageProp
 			{status === "sending" && (
 				<View style={tw`flex-row items-center gap-3`}>
 					<ActivityIndicator aria-hidden color={colors.link} />
-					<Text variant="note" color="muted" style={tw`shrink`}>{t("assistant.answering")}</Text>
+					<Text variant="note" color="muted" style={tw`shrink`}>
+						{t("assistant.answering")}
+					</Text>
 				</View>
 			)}
 			{status === "failed" && (
 				<Notice
 					tone="danger"
-					message={t(error ? `problems.${problemCode(error)}` : "assistant.not_answered")}
-					action={onRetry && { label: t("common.retry"), onPress: () => onRetry(message) }}
+					message={t(
+						error ? `problems.${problemCode(error)}` : "assistant.not_answered",
+					)}
+					action={
+						onRetry && {
+							label: t("common.retry"),
+							onPress: () => onRetry(message),
+						}
+					}
 				/>
 			)}
 		</View>

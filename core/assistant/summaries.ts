@@ -12,21 +12,39 @@ import { shareable } from "./shareable";
 
 export type Description = Omit<Summary, "id" | "kind" | "type" | "day">;
 
-function trimmedToShare({ title, company, jobTitle, phones, emails, detail }: Description): Description {
+function trimmedToShare({
+	title,
+	company,
+	jobTitle,
+	phones,
+	emails,
+	detail,
+}: Description): Description {
 	const { line, values } = SUMMARY_LIMITS;
 	return {
 		title: shareable(title, line),
 		company: company && shareable(company, line),
 		jobTitle: jobTitle && shareable(jobTitle, line),
-		phones: phones?.slice(0, values).map((phone) => shareable(phone, SUMMARY_LIMITS.phone)),
-		emails: emails?.slice(0, values).map((email) => shareable(email, SUMMARY_LIMITS.email)),
+		phones: phones
+			?.slice(0, values)
+			.map((phone) => shareable(phone, SUMMARY_LIMITS.phone)),
+		emails: emails
+			?.slice(0, values)
+			.map((email) => shareable(email, SUMMARY_LIMITS.email)),
 		detail: detail && shareable(detail, SUMMARY_LIMITS.detail),
 	};
 }
 
 function personFields(contact: ContactFields): Description {
 	const { company, title, phones, emails, address } = contact;
-	return { title: contactLabel(contact), company, jobTitle: title, phones, emails, detail: address };
+	return {
+		title: contactLabel(contact),
+		company,
+		jobTitle: title,
+		phones,
+		emails,
+		detail: address,
+	};
 }
 
 /** A part of a path with digits or capitals may be a key, so only plain words are kept. */
@@ -73,7 +91,10 @@ function contentFields({ kind, fields }: Content): Partial<Description> {
 export function describeCode(raw: string, symbology?: Symbology): Description {
 	const content = previewCode(raw, symbology);
 	// Given no raw content, a title cannot fall back on it.
-	return trimmedToShare({ title: titleOf(content, ""), ...contentFields(content) });
+	return trimmedToShare({
+		title: titleOf(content, ""),
+		...contentFields(content),
+	});
 }
 
 export function describeContact(contact: ContactFields): Description {

@@ -42,5 +42,9 @@ export async function fillLibrary(phone: Phone, word: string) {
 	await phone.button("Save").click();
 	await phone.receiveShare(() => phone.button("Share").click());
 	await phone.button("Back").click();
-	await phone.tab("Scan").click();
+
+	await phone.tab("Assistant").click();
+	await phone.field("Your question").fill(`Who is ${word}?`);
+	await phone.button("Send").click();
+	await expect(phone.button(`Amara ${word}`)).toBeVisible();
 }

@@ -1,4 +1,8 @@
-import { type Answer, type AskRequest, answerSchema } from "@/contract/assistant";
+import {
+	type Answer,
+	type AskRequest,
+	answerSchema,
+} from "@/contract/assistant";
 import type { Language } from "@/contract/languages";
 import { appendMessage, setMessageStatus } from "@/db/chat-messages";
 import { countItems } from "@/db/items";
@@ -23,7 +27,12 @@ interface Asker {
 	weekStart: Date;
 }
 
-async function fetchAnswer(services: Services, { db, signal }: Library, question: string, { locale, weekStart }: Asker): Promise<Answer> {
+async function fetchAnswer(
+	services: Services,
+	{ db, signal }: Library,
+	question: string,
+	{ locale, weekStart }: Asker,
+): Promise<Answer> {
 	const body: AskRequest = {
 		question,
 		locale,
@@ -38,23 +47,44 @@ async function fetchAnswer(services: Services, { db, signal }: Library, question
 		body,
 		reply: answerSchema,
 		timeoutMs: TIMEOUT_MS,
-signal,
+		signal,
 	});
 	const sent = new Set(body.items.map((item) => item.id));
-	return { text, citedItemIds: [...new Set(citedItemIds)].filter((id) => sent.has(id)) };
+	return {
+		text,
+		citedItemIds: [...new Set(citedItemIds)].filter((id) => sent.has(id)),
+	};
 }
 
 /** Adds a question to the thread, then its answer. On a rejection the question stays, as failed. */
-export async function askQuestion(services: Services, library: Library, { id = newId(), text, onSaved }: Question, asker: Asker): Promise<void> {
+export async function askQuestion(
+	services: Services,
+	library: Library,
+	{ id = newId(), text, onSaved }: Question,
+	asker: Asker,
+): Promise<void> {
 	const { db } = library;
-	await db.write((orm) => appendMessage(orm, { id, role: "user", text, citedItemIds: [], status: "sending" }));
+	await db.write((orm) =>
+		appendMessage(orm, {
+			id,
+			role: "user",
+			text,
+			citedItemIds: [],
+			status: "sending",
+		}),
+	);
 	onSaved?.();
 	try {
 		const answer = await fetchAnswer(services, library, text, asker);
 		await db.write(async (orm) => {
 			// The thread may have been cleared meanwhile.
 			if (await setMessageStatus(orm, id, "done"))
-				await appendMessage(orm, { id: newId(), role: "assistant", status: "done", ...answer });
+				await appendMessage(orm, {
+					id: newId(),
+					role: "assistant",
+					status: "done",
+					...answer,
+				});
 		});
 	} catch (error) {
 		await db.write((orm) => setMessageStatus(orm, id, "failed"));

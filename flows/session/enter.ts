@@ -1,6 +1,7 @@
 import { queryClient } from "@/config/query-client";
 import type { User } from "@/contract/account";
 import { isEntitled } from "@/core/entitlement";
+import { failUnansweredQuestions } from "@/db/chat-messages";
 import { accountsFolder, type Library, openLibrary } from "@/db/library";
 import type { Services } from "@/services/services";
 import {
@@ -28,6 +29,8 @@ async function openWatchedLibrary(
 	accountId: string,
 ): Promise<Library> {
 	const library = await openLibrary(services, accountId);
+	// Left by a kill or a sign-out. A full disk must not keep the account from opening.
+	await library.db.write(failUnansweredQuestions).catch(() => undefined);
 	library.db.onChange(() =>
 		queryClient.invalidateQueries({ queryKey: [accountId] }),
 	);

@@ -8,10 +8,13 @@ import { isPerson } from "./terms";
 const MOST_CITED = 20;
 /** With more matches than this, their citations speak for them. */
 const MOST_DESCRIBED = 5;
+const RIGHT_TO_LEFT = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
+const NO_BREAK_SPACE = "\u00a0";
 
 function askedDetails(item: Summary, { cues }: Query): string[] {
 	const details = [
-		cues.has("phone") && item.phones,
+		cues.has("phone") &&
+			item.phones?.map((phone) => phone.replaceAll(" ", NO_BREAK_SPACE)),
 		cues.has("email") && item.emails,
 		cues.has("address") && !cues.has("email") && item.detail,
 	];
@@ -30,11 +33,10 @@ function describe(item: Summary, query: Query, locale: Language): string {
 				timeZone: "UTC",
 			}),
 	]);
-	// Isolated, +44 20 does not read 20 44+ in a right-to-left line.
-	const shown = [...parts]
-		.filter(Boolean)
-		.map((part) => (locale === "ar" ? `\u2068${part}\u2069` : part));
-	return `• ${shown.join(" · ")}`;
+	const shown = [...parts].filter(Boolean);
+	// Unless isolated, +44 20 reads 20 44+ next to right-to-left text.
+	const isolates = locale === "ar" || RIGHT_TO_LEFT.test(shown.join());
+	return `• ${shown.map((part) => (isolates ? `\u2068${part}\u2069` : part)).join(" · ")}`;
 }
 
 function wordAnswer(

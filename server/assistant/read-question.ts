@@ -4,7 +4,7 @@ import type { Cue } from "./languages/phrasebook";
 import { LEXICONS, type Lexicon, type Phrase } from "./lexicon";
 import { findPeriod, type Period } from "./period";
 import { nameOf, type Term } from "./terms";
-import { splitWords, type Word } from "./words";
+import { foldedWords, splitWords, type Word } from "./words";
 
 export type Query = { cues: Set<Cue>; terms: Term[]; period?: Period };
 
@@ -24,19 +24,43 @@ function chooseLexicon(words: Word[], locale: Language): Lexicon {
 	return LEXICONS[LANGUAGES[scores.indexOf(Math.max(...scores))]];
 }
 
-/** Will, April and Banks are people when they are written as a contact's name. */
-function wordsOfNames(words: Word[], items: Summary[]): Word[] {
-	const names = items.map(nameOf);
-	return words.filter(({ written, folded }, at) => {
-		const neighbours = [words[at - 1]?.folded, words[at + 1]?.folded];
-		const looksLikeName =
-			CAPITALISED.test(written) &&
-			(at > 0 || words.length === 1 || words[at + 1].isEnding);
-		return names.some(
-			(name) =>
-				name.includes(folded) &&
-				(looksLikeName || neighbours.some((word) => name.includes(word))),
-		);
+function pairsOfWordsIn(items: Summary[]): Set<string> {
+	return new Set(
+		items
+			.flatMap(({ title, company = "", jobTitle = "" }) => [
+				title,
+				company,
+				jobTitle,
+			])
+			.map(foldedWords)
+			.flatMap((words) =>
+				words.slice(1).map((word, at) => `${words[at]} ${word}`),
+			),
+	);
+}
+
+/** In "Mr Banks", "product manager" and "First National", known words only name an item. */
+function takeNamesLiterally(phrases: Phrase[], items: Summary[]): Phrase[] {
+	const names = new Set(items.flatMap(nameOf));
+	const pairs = pairsOfWordsIn(items);
+	const isPair = (first?: Phrase, second?: Phrase): boolean =>
+		[first, second].every(
+			(phrase) => phrase && phrase.meaning?.cue !== "filler",
+		) && pairs.has(`${first?.words.at(-1)?.folded} ${second?.words[0].folded}`);
+
+	return phrases.map((phrase, at) => {
+		const { words } = phrase;
+		const next: Phrase | undefined = phrases[at + 1];
+		// A sentence starts with a capital anyway.
+		const capitalCounts = at > 0 || !next || next.words[0].isEnding;
+		const isName =
+			capitalCounts &&
+			words.every(
+				({ written, folded }) => CAPITALISED.test(written) && names.has(folded),
+			);
+		return isName || isPair(phrases[at - 1], phrase) || isPair(phrase, next)
+			? { words }
+			: phrase;
 	});
 }
 
@@ -82,15 +106,8 @@ function toTerm({ words, meaning }: Phrase, lexicon: Lexicon): Term {
 export function readQuestion(request: AskRequest): Query[] {
 	const words = splitWords(request.question);
 	const lexicon = chooseLexicon(words, request.locale);
-	const names = wordsOfNames(words, request.items);
 	const phrases = joinRuns(
-		lexicon
-			.phrasesOf(words)
-			.map((phrase) =>
-				phrase.words.every((word) => names.includes(word))
-					? { words: phrase.words }
-					: phrase,
-			),
+		takeNamesLiterally(lexicon.phrasesOf(words), request.items),
 	).filter(
 		({ meaning, words: [first] }) =>
 			meaning?.cue !== "filler" && !first.isEnding,

@@ -18,7 +18,7 @@ export function privacyPage({
 		<h2>What is sent, and not kept</h2>
 		<ul>
 			<li><strong>Reading a card</strong> sends its picture, without location data, once you have agreed.</li>
-			<li><strong>Asking the assistant</strong> sends your question and summaries of up to 200 recent items.</li>
+			<li><strong>Asking the assistant</strong> sends your question, the number of your items and summaries of the newest 200, once you have agreed. Summaries leave out Wi-Fi passwords, sign-in secrets, and the credentials and queries of links.</li>
 		</ul>
 		<p>This server holds them in memory only while it answers. ${MODEL_URL ? `It passes them to a model server that ${OPERATOR_NAME} has chosen for this.` : "It passes them to no one."}</p>
 		<h2>What the server stores</h2>

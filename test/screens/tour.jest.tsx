@@ -34,6 +34,11 @@ const services = {
 	backend: {
 		url: "https://server.example",
 		async send(request) {
+			if (request.path === "/ai/ask")
+				return {
+					text: "Nobody does.",
+					citedItemIds: [request.body.items[0].id],
+				};
 			if (request.path === "/me/entitlement") user.entitlement = "trial";
 			return {
 				methods: ["apple", "google", "email"],
@@ -131,6 +136,11 @@ test("every screen renders, from the first launch to deleting the account", asyn
 	await tap("Save");
 	await see("Save to photos");
 	await tapLabelled("Back");
+
+	await tapLabelled("Assistant");
+	await tap("Who works at a bank?");
+	await tap("Allow");
+	await see("Nobody does.");
 
 	await tapLabelled("Profile");
 	await see("First scan");

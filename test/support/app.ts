@@ -61,6 +61,7 @@ export async function createTestPhone() {
 		await closeConnections();
 		vi.resetModules();
 		const app = {
+			...(await import("@/flows/assistant/ask-question")),
 			...(await import("@/flows/contacts/read-card")),
 			...(await import("@/flows/deletion/delete-account")),
 			...(await import("@/flows/deletion/wipe-account")),

@@ -15,7 +15,7 @@ export const FIXED_CONTACT = {
 
 /**
  * An in-memory backend for testing how the app takes each kind of reply. Its switches:
- * `delay` (a promise to wait for), `error` (a code), `invalidReply` and `loseReplies`.
+ * `delay` (a promise to wait for), `error` (a code), `answer`, `invalidReply` and `loseReplies`.
  */
 export async function startStandInServer() {
 	const switches = {};
@@ -71,6 +71,14 @@ export async function startStandInServer() {
 				users.delete(user.email) && response.sendStatus(204),
 		)
 		.get("/me", ({ user }, response) => response.json({ user }))
+		.post("/ai/ask", ({ body: { items } }, response) =>
+			response.json(
+				switches.answer ?? {
+					text: `It is ${items[0]?.title}.`,
+					citedItemIds: items.slice(0, 1).map(({ id }) => id),
+				},
+			),
+		)
 		.post("/ai/card", (_request, response) =>
 			response.json({ fields: FIXED_CONTACT }),
 		);
