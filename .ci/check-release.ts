@@ -132,6 +132,8 @@ function checkNativeProjects(): void {
 		),
 		['file" path="accounts', 'file" path="mmkv'],
 	);
+	// Without it, choosing Arabic would restart the app for ever.
+	assert.match(read(manifest), /supportsRtl="true"/);
 	console.log("Permissions and transfer rules are as expected.");
 }
 
