@@ -22,7 +22,11 @@ test.each([
 	["What did I scan last Thursday?", "video"],
 	["scans from 2 days ago", "tickets"],
 	["documents of the last 7 days", "lease"],
+	["Which barcodes did I zap yesterday?", "oats"],
+	["how many contacts in mumbai", ""],
+	["did i scan a link to amazon", ""],
 	["hello", ""],
+	["Dün hangi barkodları okuttum?", "oats"],
 	["Wer arbeitet bei einer Bank?", "dana jonas"],
 ])("%j cites [%s]", (question, cited) => {
 	expect(answer(question).citedItemIds.join(" ")).toBe(cited);

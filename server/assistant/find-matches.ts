@@ -63,6 +63,13 @@ function isInScope(item: Summary, { kinds, types }: Scope): boolean {
 	);
 }
 
+/** "Which barcodes did I zap today?" needs no "zap". "Any contacts in Mumbai?" needs its Mumbai. */
+function standsAlone(query: Query): boolean {
+	const { kinds } = scopeOf(query);
+	if (query.period) return kinds !== ITEM_KINDS;
+	return query.cues.has("count") && !kinds.includes("contact");
+}
+
 function matchWords(query: Query, items: Summary[]): Matches {
 	const { cues, terms, period } = query;
 	const scope = scopeOf(query);
@@ -77,8 +84,13 @@ function matchWords(query: Query, items: Summary[]): Matches {
 		.map(({ weight }) => weight);
 	const found = results.filter((result) => result.length > 0);
 	const isPartial = missed.includes("ordinary");
-	if (missed.includes("essential") || (isPartial && found.length === 0))
-		return { items: [] };
+	if (missed.includes("essential")) return { items: [] };
+	if (isPartial && found.length === 0) {
+		const rest = { ...query, terms: [] };
+		return standsAlone(rest)
+			? { ...matchWords(rest, items), isPartial }
+			: { items: [] };
+	}
 
 	if (found.length === 0) {
 		const asksForSomething =

@@ -66,12 +66,13 @@ function createLexicon(language: Language): Lexicon {
 	}
 
 	function meaningOf(words: Word[]): Meaning | undefined {
-		const lastLength = words[words.length - 1].folded.length;
-		for (const form of formsOf(words.map((word) => word.folded).join(""))) {
+		const folded = words.map((word) => word.folded);
+		const lastWordStart = folded.slice(0, -1).join("").length;
+		for (const form of formsOf(folded.join(""))) {
 			if (wholes.has(form)) return wholes.get(form);
 			// A stem must reach into the last word, or it would swallow the words after it.
-			for (let cut = 0; cut < Math.min(lastLength, form.length); cut++) {
-				const meaning = stems.get(form.slice(0, form.length - cut));
+			for (let end = form.length; end > lastWordStart; end--) {
+				const meaning = stems.get(form.slice(0, end));
 				if (meaning) return meaning;
 			}
 		}

@@ -11,7 +11,7 @@ export const de: Phrasebook = {
 		wifi: "wlan* wifi netzwerk* netz netze",
 		product: "produkt produkte barcode* strichcode* artikel",
 		text: "text texte notiz*",
-		scanned: "scan* gescannt* eingescannt* verlauf",
+		scanned: "scan* gescannt* eingescannt* verlauf eingelesen* besucht*",
 		created: "erstellt* erzeugt* gemacht gestaltet*",
 		phone: "telefon* nummer* handy* rufnummer* anrufen",
 		email: "email* mail*",
@@ -36,7 +36,7 @@ export const de: Phrasebook = {
 		either: "und oder",
 		not: "nicht ohne außer",
 		filler:
-			"der die das den dem des ein eine einen einem einer ich mir mich mein* du sie er es ihr ihre sein seine ist sind war waren hab habe hat hatte haben gibt gib was wie wo welche* von vom bei beim in im an am auf aus zu zum zur für mit über nach als unter alle alles etwas irgend* bitte zeig* such* find* liste nenne brauche kannst kenne lautet heißt namens name gespeichert* hinzugefügt* angelegt firma unternehmen position beruf herr herrn frau dr noch mal nochmal schon denn eigentlich bisher letzten neuesten kürzlich neulich hallo",
+			"der die das den dem des ein eine einen einem einer ich mir mich mein* du sie er es ihr ihre sein seine ist sind war waren hab habe hat hatte haben gibt gib was wie wo welche* von vom bei beim in im an am auf aus zu zum zur für mit über nach als unter alle alles etwas irgend* bitte zeig* such* find* liste nenne brauche kannst kenne lautet heißt namens name gespeichert* hinzugefügt* angelegt firma unternehmen position beruf herr herrn frau dr noch mal nochmal schon denn eigentlich bisher letzten neuesten kürzlich neulich hallo so selbst selber eigene* jetzt bis gerade auch app kamera erreiche*",
 	},
 	trades: {
 		bank: "*bank banken bankhaus *sparkasse*",
@@ -50,7 +50,7 @@ export const de: Phrasebook = {
 		property: "immobilie* makler*",
 		software: "software* *entwickler* programmierer*",
 		education: "universität* uni *schule lehrer* professor*",
-		travel: "reise*",
+		travel: "reisen reisebüro* touristik",
 		logistics: "logistik* spedition*",
 		accounting: "buchhalt* steuerberat*",
 		architecture: "architekt*",

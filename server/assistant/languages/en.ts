@@ -11,7 +11,7 @@ export const en: Phrasebook = {
 		wifi: "wifi* wlan network* hotspot*",
 		product: "product products barcode*",
 		text: "text texts note notes",
-		scanned: "scan scans scanned scanning history",
+		scanned: "scan scans scanned scanning history read visited captured",
 		created: "create created make made generate* designed",
 		phone: "phone* number numbers mobile cell telephone call",
 		email: "email* mail",
@@ -35,7 +35,7 @@ export const en: Phrasebook = {
 		either: "and or",
 		not: "not doesn don didn isn aren without except",
 		filler:
-			"a an the i me my mine we our you your he she his her him they their them it its this that these those there here is are was were be been am do does did have has had can could would will should what whats which where how of in on at to for from with by about as into any some all every please show find list give get got tell search look looking up need want know knew see open save saved add added store stored keep kept met meet work job title role company firm name named called thing things item items anything everything something stuff library recent recently lately so far again just ever one ones mr mrs ms dr details info reach real agent agency industry business hi hello thanks if ve m d ll re st nd rd th",
+			"a an the i me my mine we our you your he she his her him they their them it its this that these those there here is are was were be been am do does did have has had can could would will should what whats which where how of in on at to for from with by about as into any some all every please show find list give get got tell search look looking up need want know knew see open save saved add added store stored keep kept met meet work job title role company firm name named called thing things item items anything everything something stuff library recent recently lately so far again just ever one ones mr mrs ms dr details info reach real agent agency industry business hi hello thanks if ve m d ll re st nd rd th now yet already myself own altogether currently then also app camera remember remind pull touch",
 	},
 	trades: {
 		bank: "*bank banks banking banker* savings credit_union building_society",

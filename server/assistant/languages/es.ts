@@ -10,7 +10,7 @@ export const es: Phrasebook = {
 		wifi: "wifi* red redes",
 		product: "producto* código_de_barras códigos_de_barras",
 		text: "texto* nota notas",
-		scanned: "escane* historial",
+		scanned: "escane* historial leí leído* visité visitado",
 		created: "creé creado* crear hice hecho generé generado* diseñé",
 		phone: "teléfono* número* móvil celular llamar",
 		email: "correo* email* mail",
@@ -34,7 +34,7 @@ export const es: Phrasebook = {
 		either: "y o",
 		not: "no sin excepto",
 		filler:
-			"el la los las lo le un una unos unas de del a al en con por para sobre entre desde como que cuál cuáles dónde mi mis me yo su sus se es son era fue está están este esta ese esa hay he ha tengo tiene tenía algún alguno alguna algunos algo todo todos todas dame dime muestra* enséñame busca* encuentra* lista ver quiero necesito puedes conozco conocí guard* añad* agreg* llama llamado llamada nombre empresa compañía cargo puesto sector agencia agente electrónico favor señor señora sr sra últimos últimas reciente* cosas datos bienes hola",
+			"el la los las lo le un una unos unas de del a al en con por para sobre entre desde como que cuál cuáles dónde mi mis me yo su sus se es son era fue está están este esta ese esa hay he ha tengo tiene tenía algún alguno alguna algunos algo todo todos todas dame dime muestra* enséñame busca* encuentra* lista ver quiero necesito puedes conozco conocí guard* añad* agreg* llama llamado llamada nombre empresa compañía cargo puesto sector agencia agente electrónico favor señor señora sr sra últimos últimas reciente* cosas datos bienes hola ya hasta ahora mismo propios app aplicación cámara recuerda* pásame llamaba",
 	},
 	trades: {
 		bank: "banco bancos banca bancari* banquer* caja_de_ahorros",

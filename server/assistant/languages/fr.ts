@@ -10,7 +10,7 @@ export const fr: Phrasebook = {
 		wifi: "wifi réseau*",
 		product: "produit* code_barre* codes_barre*",
 		text: "texte* note notes",
-		scanned: "scan* numéris* flashé* historique",
+		scanned: "scan* numéris* flashé* historique lu lus visité*",
 		created: "créé* généré* fait faits",
 		phone: "téléphone* numéro* portable tél appeler",
 		email: "email* mail* courriel*",
@@ -34,7 +34,7 @@ export const fr: Phrasebook = {
 		either: "et",
 		not: "pas sans sauf",
 		filler:
-			"le la les l un une des de du d à au aux en dans chez sur pour par avec parmi comme je j me m moi mon ma mes tu il elle son sa ses ce c cet cette ci ça y t s est sont était ai as avais que qu quoi quel quels quelle quelles où comment tout tous toutes montre* affiche* donne* cherche* trouve* retrouve* liste veux voudrais peux besoin connais enregistr* ajouté* rencontré* appelle nom nommé entreprise société boîte poste secteur agence agent cabinet monsieur madame mme plaît te vous derniers dernières récemment déjà quelque chose bonjour",
+			"le la les l un une des de du d à au aux en dans chez sur pour par avec parmi comme je j me m moi mon ma mes tu il elle son sa ses ce c cet cette ci ça y t s est sont était ai as avais que qu quoi quel quels quelle quelles où comment tout tous toutes montre* affiche* donne* cherche* trouve* retrouve* liste veux voudrais peux besoin connais enregistr* ajouté* rencontré* appelle nom nommé entreprise société boîte poste secteur agence agent cabinet monsieur madame mme plaît te vous derniers dernières récemment déjà quelque chose bonjour même jusqu ici présent maintenant encore appli application caméra répertoire coordonnées rappelle",
 	},
 	trades: {
 		bank: "banque* banquier* bancaire caisse_d'épargne",

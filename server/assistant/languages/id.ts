@@ -10,7 +10,8 @@ export const id: Phrasebook = {
 		wifi: "wifi jaringan",
 		product: "produk barcode kode_batang",
 		text: "teks catatan",
-		scanned: "pindai* dipindai memindai pemindaian scan discan riwayat",
+		scanned:
+			"pindai* dipindai memindai pemindaian scan discan riwayat baca kunjungi",
 		created: "buat dibuat membuat bikin buatan",
 		phone: "telepon telp nomor nomer no hp ponsel",
 		email: "email surel",
@@ -34,7 +35,7 @@ export const id: Phrasebook = {
 		either: "dan atau",
 		not: "bukan tanpa kecuali tidak_bekerja",
 		filler:
-			"yang di ke dari pada untuk dengan tentang dalam sebagai saya aku ku dia ini itu apa apakah mana ada adakah adalah punya milik miliki saja aja semua tolong tampilkan tunjukkan lihat cari carikan temukan berikan minta mau bisa kenal simpan disimpan tersimpan tambah* ditambahkan nama bernama perusahaan kantor jabatan bidang agen pak bapak bu ibu mas mbak nggak gak tidak ya sih dong sudah pernah banyak baru bulan sebuah seorang halo",
+			"yang di ke dari pada untuk dengan tentang dalam sebagai saya aku ku dia ini itu apa apakah mana ada adakah adalah punya milik miliki saja aja semua tolong tampilkan tunjukkan lihat cari carikan temukan berikan minta mau bisa kenal simpan disimpan tersimpan tambah* ditambahkan nama bernama perusahaan kantor jabatan bidang agen pak bapak bu ibu mas mbak nggak gak tidak ya sih dong sudah pernah banyak baru bulan sebuah seorang halo sendiri sampai sejauh sekarang aplikasi kamera nge udah deh",
 	},
 	trades: {
 		bank: "bank perbankan bankir",
@@ -57,6 +58,7 @@ export const id: Phrasebook = {
 		photography: "fotografer",
 		sales: "penjualan",
 	},
+	prefixes: "ku",
 	suffixes: "nya ku kah",
 	replies: {
 		found: "Ini yang saya temukan:",

@@ -10,7 +10,7 @@ export const it: Phrasebook = {
 		wifi: "wifi rete reti",
 		product: "prodott* codice_a_barre codici_a_barre",
 		text: "testo testi nota note",
-		scanned: "scansion* scanner* cronologia",
+		scanned: "scansion* scanner* cronologia letto letti visitat*",
 		created: "creat* generat* fatto fatti",
 		phone: "telefono numero numeri cellulare chiamare",
 		email: "email mail posta",
@@ -34,7 +34,7 @@ export const it: Phrasebook = {
 		either: "o ed",
 		not: "non senza tranne",
 		filler:
-			"il lo la i gli le l un uno una di d del dello della dell dei degli delle a ad al alla all ai da dal dalla in nel nella nell nei nelle su sul con per tra fra come che cosa cos qual quale quali dove dov io mi mio mia miei mie suo sua è sono era ho ha c ci qualche qualcosa tutto tutti tutte mostra* dammi dimmi fammi vedere cerca* trova* elenca voglio vorrei serve puoi conosco salvat* aggiunt* chiama nome azienda società ditta ruolo settore agenzia agente elettronica favore signor signora ultimi ultime recente recenti mai ciao",
+			"il lo la i gli le l un uno una di d del dello della dell dei degli delle a ad al alla all ai da dal dalla in nel nella nell nei nelle su sul con per tra fra come che cosa cos qual quale quali dove dov io mi mio mia miei mie suo sua è sono era ho ha c ci qualche qualcosa tutto tutti tutte mostra* dammi dimmi fammi vedere cerca* trova* elenca voglio vorrei serve puoi conosco salvat* aggiunt* chiama nome azienda società ditta ruolo settore agenzia agente elettronica favore signor signora ultimi ultime recente recenti mai ciao finora ora adesso già ancora stesso app fotocamera rubrica ricordi conosciuto",
 	},
 	trades: {
 		bank: "banca banche bancari* cassa_di_risparmio",

@@ -10,7 +10,7 @@ export const nl: Phrasebook = {
 		wifi: "wifi* netwerk*",
 		product: "product producten barcode* streepjescode*",
 		text: "tekst teksten notitie*",
-		scanned: "scan* gescand* ingescand* geschiedenis",
+		scanned: "scan* gescand* ingescand* geschiedenis gelezen bezocht*",
 		created: "gemaakt* maakte aangemaakt* ontworpen",
 		phone: "telefoon* nummer* mobiel* bellen",
 		email: "email* mail*",
@@ -34,7 +34,7 @@ export const nl: Phrasebook = {
 		either: "en of",
 		not: "niet zonder behalve",
 		filler:
-			"de het een ik me mij mijn je jij hij zij ze haar zijn is was waren ben heb heeft had er die dat dit deze wat welk welke waar hoe van bij in op aan uit voor met over naar als alle alles allemaal iets toon laat zien geef zoek vind wil kun kan ken opgeslagen bewaard toegevoegd heet naam bedrijf functie meneer mevrouw alsjeblieft graag ook al alweer nog eens even staat staan afgelopen onlangs recent hallo",
+			"de het een ik me mij mijn je jij hij zij ze haar zijn is was waren ben heb heeft had er die dat dit deze wat welk welke waar hoe van bij in op aan uit voor met over naar als alle alles allemaal iets toon laat zien geef zoek vind wil kun kan ken opgeslagen bewaard toegevoegd heet naam bedrijf functie meneer mevrouw alsjeblieft graag ook al alweer nog eens even staat staan afgelopen onlangs recent hallo zelf eigen tot nu toe app camera tussen zit zitten bereiken",
 	},
 	trades: {
 		bank: "*bank banken bankier*",

@@ -10,7 +10,7 @@ export const pt: Phrasebook = {
 		wifi: "wifi rede redes",
 		product: "produto* código_de_barras códigos_de_barras",
 		text: "texto*",
-		scanned: "escane* digitaliz* li lidos leitura* histórico",
+		scanned: "escane* digitaliz* li lidos leitura* histórico visitei",
 		created: "criei criado* fiz gerei gerado*",
 		phone: "telefone* número* celular telemóvel ligar",
 		email: "email* correio",
@@ -34,7 +34,7 @@ export const pt: Phrasebook = {
 		either: "ou",
 		not: "não sem exceto",
 		filler:
-			"o a os as um uma uns de do da dos das em no na nos nas num numa ao com por para pra sobre entre como que qual quais onde cadê eu me meu minha meus minhas seu sua é são era foi está estão esse essa aquele tenho tem algum alguma algo todo todos todas tudo mostr* procur* busc* encontr* ache liste dê diga passa ver quero preciso pode conheço salvei salvo salvos guard* adicion* chama chamado chamada nome empresa cargo área setor agência corretor favor senhor senhora sr sra últimos últimas recente* já olá",
+			"o a os as um uma uns de do da dos das em no na nos nas num numa ao com por para pra sobre entre como que qual quais onde cadê eu me meu minha meus minhas seu sua é são era foi está estão esse essa aquele tenho tem algum alguma algo todo todos todas tudo mostr* procur* busc* encontr* ache liste dê diga passa ver quero preciso pode conheço salvei salvo salvos guard* adicion* chama chamado chamada nome empresa cargo área setor agência corretor favor senhor senhora sr sra últimos últimas recente* já olá até agora mesmo ainda app aplicativo câmera agenda lembra",
 	},
 	trades: {
 		bank: "banco bancos bancári*",

@@ -10,7 +10,7 @@ export const tr: Phrasebook = {
 		wifi: "wifi ağ ağı ağlar* kablosuz",
 		product: "ürün* barkod*",
 		text: "metin* not notlar*",
-		scanned: "tara tarad* taran* tarama* tarat* geçmiş*",
+		scanned: "tara tarad* taran* tarama* tarat* geçmiş* okut*",
 		created: "oluştur* yaptı* tasarla*",
 		phone: "telefon* numara* cep",
 		email: "e_posta* email* mail*",
@@ -34,7 +34,7 @@ export const tr: Phrasebook = {
 		either: "ve veya",
 		not: "değil olmayan hariç çalışmayan",
 		filler:
-			"bir bu şu o ben benim bana bende ne neydi nedir neler* nerede* hangi* mı mu mıyım muyum mısın var yok ile için de da ki olan olarak ait ilgili tüm bütün hiç herhangi göster* bul bulur ver verir söyle listele ara lütfen tanıyor* kaydet* kayıtlı ekle* adı adlı adında isimli şirket* firma* sektör* ofis* acente* unvan* bey hanım tane adet en şey ayında* ayı merhaba",
+			"bir bu şu o ben benim bana bende ne neydi nedir neler* nerede* hangi* mı mu mıyım muyum mısın var yok ile için de da ki olan olarak ait ilgili tüm bütün hiç herhangi göster* bul bulur ver verir söyle listele ara lütfen tanıyor* kaydet* kayıtlı ekle* adı adlı adında isimli şirket* firma* sektör* ofis* acente* unvan* bey hanım tane adet en şey ayında* ayı merhaba kendi* şimdiye kadar acaba mıydı uygulama* kamera*",
 	},
 	trades: {
 		bank: "banka*",
