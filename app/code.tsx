@@ -24,10 +24,10 @@ import { deleteItem } from "@/flows/delete-item";
 import { codePicturePath } from "@/flows/designer/save-code";
 import { shareFile } from "@/flows/share-file";
 import { useAction } from "@/hooks/useAction";
+import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { useItem, useLibrary } from "@/hooks/useLibrary";
 import { useSaveToPhotos } from "@/hooks/useSaveToPhotos";
 import { useServices } from "@/hooks/useServices";
-import { ask } from "@/stores/overlays";
 
 /** The full width of the narrowest phone. */
 const PICTURE_SIDE = 272;
@@ -52,17 +52,9 @@ export function CodeScreen({
 			write: (uri) => services.files.copy(pictureUri(code), uri),
 		}),
 	);
-	const remove = useAction(async () => {
-		const confirmed = await ask({
-			title: t("designer.delete_title"),
-			message: t("designer.delete_message"),
-			confirmLabel: t("common.delete"),
-			destructive: true,
-		});
-		if (!confirmed) return;
-		await deleteItem(library, { kind: "code", id });
-		navigation.goBack();
-	});
+	const remove = useConfirmedDelete("designer", () =>
+		deleteItem(library, { kind: "code", id }),
+	);
 
 	const code = query.data;
 	if (!code)

@@ -24,11 +24,10 @@ import {
 	listCollectionItems,
 	renameCollection,
 } from "@/db/collections";
-import { useAction } from "@/hooks/useAction";
 import { useCollections, useSetMembership } from "@/hooks/useCollections";
+import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { useLibrary } from "@/hooks/useLibrary";
 import { usePagedList } from "@/hooks/usePagedList";
-import { ask } from "@/stores/overlays";
 
 export function CollectionScreen({
 	route,
@@ -47,18 +46,9 @@ export function CollectionScreen({
 	const [sheet, setSheet] = useState<"menu" | "rename" | "export" | null>(null);
 	const closeSheet = (): void => setSheet(null);
 
-	const remove = useAction(async () => {
-		closeSheet();
-		const confirmed = await ask({
-			title: t("collections.delete_title"),
-			message: t("collections.delete_message"),
-			confirmLabel: t("common.delete"),
-			destructive: true,
-		});
-		if (!confirmed) return;
-		await db.erase((orm) => deleteCollection(orm, id));
-		navigation.goBack();
-	});
+	const remove = useConfirmedDelete("collections", () =>
+		db.erase((orm) => deleteCollection(orm, id)),
+	);
 
 	return (
 		<Screen
@@ -120,7 +110,10 @@ export function CollectionScreen({
 						icon={Trash}
 						color="danger"
 						label={t("common.delete")}
-						onPress={remove.run}
+						onPress={() => {
+							closeSheet();
+							remove.run();
+						}}
 					/>
 				</View>
 			</Sheet>

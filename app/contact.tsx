@@ -19,9 +19,9 @@ import type { ScreenProps } from "@/config/routes";
 import { contactLabel } from "@/core/contacts/fields";
 import { deleteItem } from "@/flows/delete-item";
 import { useAction } from "@/hooks/useAction";
+import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { useItem, useLibrary } from "@/hooks/useLibrary";
 import { useSaveToAddressBook } from "@/hooks/useSaveToAddressBook";
-import { ask } from "@/stores/overlays";
 
 export function ContactScreen({
 	route,
@@ -33,17 +33,9 @@ export function ContactScreen({
 	const query = useItem("contact", id);
 	const [isExporting, setIsExporting] = useState(false);
 	const saveToPhone = useAction(useSaveToAddressBook());
-	const remove = useAction(async () => {
-		const confirmed = await ask({
-			title: t("contacts.delete_title"),
-			message: t("contacts.delete_message"),
-			confirmLabel: t("common.delete"),
-			destructive: true,
-		});
-		if (!confirmed) return;
-		await deleteItem(library, { kind: "contact", id });
-		navigation.goBack();
-	});
+	const remove = useConfirmedDelete("contacts", () =>
+		deleteItem(library, { kind: "contact", id }),
+	);
 
 	const contact = query.data;
 	if (!contact)

@@ -23,19 +23,13 @@ import type { DocumentRecord } from "@/db/schema";
 import { deleteItem } from "@/flows/delete-item";
 import { shareFile } from "@/flows/share-file";
 import { useAction } from "@/hooks/useAction";
+import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { useFileSize } from "@/hooks/useFileSize";
 import { useFormat } from "@/hooks/useFormat";
 import { useItem, useLibrary } from "@/hooks/useLibrary";
 import { useServices } from "@/hooks/useServices";
-import { ask } from "@/stores/overlays";
 
-function DocumentDetail({
-	record,
-	onDeleted,
-}: {
-	record: DocumentRecord;
-	onDeleted(): void;
-}): ReactNode {
+function DocumentDetail({ record }: { record: DocumentRecord }): ReactNode {
 	const { t } = useTranslation();
 	const format = useFormat();
 	const services = useServices();
@@ -58,18 +52,9 @@ function DocumentDetail({
 		}),
 	);
 
-	const remove = useAction(async () => {
-		closeSheet();
-		const confirmed = await ask({
-			title: t("documents.delete_title"),
-			message: t("documents.delete_message"),
-			confirmLabel: t("common.delete"),
-			destructive: true,
-		});
-		if (!confirmed) return;
-		await deleteItem(library, { kind: "document", id });
-		onDeleted();
-	});
+	const remove = useConfirmedDelete("documents", () =>
+		deleteItem(library, { kind: "document", id }),
+	);
 
 	return (
 		<Screen
@@ -128,7 +113,10 @@ function DocumentDetail({
 						icon={Trash}
 						color="danger"
 						label={t("common.delete")}
-						onPress={remove.run}
+						onPress={() => {
+							closeSheet();
+							remove.run();
+						}}
 					/>
 				</View>
 			</Sheet>
@@ -143,13 +131,9 @@ function DocumentDetail({
 	);
 }
 
-export function DocumentScreen({
-	route,
-	navigation,
-}: ScreenProps<"document">): ReactNode {
+export function DocumentScreen({ route }: ScreenProps<"document">): ReactNode {
 	const query = useItem("document", route.params.id);
-	if (query.data)
-		return <DocumentDetail record={query.data} onDeleted={navigation.goBack} />;
+	if (query.data) return <DocumentDetail record={query.data} />;
 	return (
 		<Screen header={<Header title="" />}>
 			{query.data === undefined && <Loading query={query} />}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import type { Glance } from "@/core/pages/auto-capture";
 import type { Quad, Size } from "@/core/pages/geometry";
-import { PREVIEW_SIDE, takePhoto } from "@/services/pages/photos";
+import { PREVIEW_SIDE, takePhoto } from "@/services/camera/photo";
 import { useCamera } from "./useCamera";
 import { useWorkbench } from "./useDraft";
 

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Problem, problemCode } from "@/core/problem";
 import type { DraftPage } from "@/db/schema";
 import { addPage } from "@/flows/documents/draft";
-import { KEPT_SIDE, openPhoto, takePhoto } from "@/services/pages/photos";
+import { KEPT_SIDE, openPhoto, takePhoto } from "@/services/camera/photo";
 import { showToast } from "@/stores/overlays";
 import { useAction } from "./useAction";
 import { useCamera } from "./useCamera";

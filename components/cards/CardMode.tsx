@@ -8,12 +8,14 @@ import { ModeLayout } from "@/components/scan/ModeLayout";
 import { ShutterRow } from "@/components/scan/ShutterRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { tw } from "@/constants/theme";
+import { CARD_UPLOAD_SIDE } from "@/contract/card";
 import { captureCard } from "@/flows/contacts/capture-card";
 import { useAction } from "@/hooks/useAction";
 import { useAiConsent } from "@/hooks/useAiConsent";
 import { useCamera } from "@/hooks/useCamera";
 import { useLibrary } from "@/hooks/useLibrary";
 import { useServices } from "@/hooks/useServices";
+import { openPhoto, type Photo, takePhoto } from "@/services/camera/photo";
 
 export function CardMode(): ReactNode {
 	const { t } = useTranslation();
@@ -23,20 +25,29 @@ export function CardMode(): ReactNode {
 	const { files } = useServices();
 	const askForConsent = useAiConsent();
 
+	async function getPhoto(source: "camera" | "photo"): Promise<Photo | null> {
+		if (source === "camera")
+			return (
+				camera.ref.current &&
+				takePhoto(files, camera.ref.current, {
+					side: CARD_UPLOAD_SIDE,
+					silent: false,
+				})
+			);
+		const [picked] = (await launchImageLibraryAsync()).assets ?? [];
+		return picked
+			? openPhoto(files, picked.uri, CARD_UPLOAD_SIDE).finally(() =>
+					files.remove(picked.uri),
+				)
+			: null;
+	}
+
 	const capture = useAction(async (source: "camera" | "photo") => {
-		const photo =
-			source === "camera"
-				? await camera.ref.current?.takePictureAsync({
-						imageType: "jpg",
-						quality: 0.95,
-					})
-				: (await launchImageLibraryAsync({ mediaTypes: "images", quality: 1 }))
-						.assets?.[0];
+		const photo = await getPhoto(source);
 		if (!photo) return;
 		const id = await captureCard(
-			files,
 			library,
-			photo.uri,
+			photo.jpeg,
 			(await askForConsent()) ? "pending" : "manual",
 		);
 		navigation.navigate("card_review", { id });

@@ -47,9 +47,10 @@ export function takePhoto(
 export async function openPhoto(
 	files: FileService,
 	uri: string,
+	side = KEPT_SIDE,
 ): Promise<Photo> {
 	try {
-		return await toPhoto(files, uri, KEPT_SIDE);
+		return await toPhoto(files, uri, side);
 	} catch (error) {
 		throw problemCode(error) === "unknown"
 			? new Problem("not_an_image")
