@@ -49,13 +49,22 @@ export async function openPhoto(
 	uri: string,
 	side = KEPT_SIDE,
 ): Promise<Photo> {
-	try {
-		return await toPhoto(files, uri, side);
-	} catch (error) {
-		throw problemCode(error) === "unknown"
-			? new Problem("not_an_image")
-			: error;
-	}
+	return toPhoto(files, uri, side).catch(refuseUnreadable);
+}
+
+/** Keeps a picture's transparency. */
+export async function openAsPng(
+	files: FileService,
+	uri: string,
+	side: number,
+): Promise<Uint8Array> {
+	return (
+		await reencode(files, uri, side, SaveFormat.PNG).catch(refuseUnreadable)
+	).bytes;
+}
+
+function refuseUnreadable(error: unknown): never {
+	throw problemCode(error) === "unknown" ? new Problem("not_an_image") : error;
 }
 
 async function toPhoto(
@@ -63,6 +72,16 @@ async function toPhoto(
 	source: Source,
 	side: number,
 ): Promise<Photo> {
+	const { size, bytes } = await reencode(files, source, side, SaveFormat.JPEG);
+	return { ...size, jpeg: bytes };
+}
+
+async function reencode(
+	files: FileService,
+	source: Source,
+	side: number,
+	format: SaveFormat,
+): Promise<{ size: Size; bytes: Uint8Array }> {
 	const context = ImageManipulator.manipulate(source);
 	const held: { release(): void }[] = [context];
 	try {
@@ -73,12 +92,12 @@ async function toPhoto(
 			size.width < full.width ? await context.resize(size).renderAsync() : full;
 		if (image !== full) held.push(image);
 		const { uri } = await image.saveAsync({
-			format: SaveFormat.JPEG,
+			format,
 			compress: 0.9,
 		});
 		return {
-			...size,
-			jpeg: await files.read(uri).finally(() => files.remove(uri)),
+			size,
+			bytes: await files.read(uri).finally(() => files.remove(uri)),
 		};
 	} finally {
 		for (const reference of held) reference.release();
