@@ -46,6 +46,8 @@ const scratch = mkdtempSync(path.join(tmpdir(), "quadrel-release-"));
 function expo(cwd: string, ...args: string[]): void {
 	const env = {
 		...process.env,
+		// A Metro cache of its own: a shared one keeps another checkout's path to the decoder page.
+		TMPDIR: scratch,
 		EXPO_OFFLINE: "1",
 		EXPO_NO_TELEMETRY: "1",
 		QUADREL_SERVER_URL: "https://server.example",
