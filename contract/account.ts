@@ -2,7 +2,6 @@ import { z } from "zod";
 import { languageSchema } from "./languages";
 
 export const entitlementSchema = z.enum(["none", "trial", "active", "expired"]);
-export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const userSchema = z.object({
 	/** Names the account's folder on the phone, so nothing but a UUID is accepted. */
