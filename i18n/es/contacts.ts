@@ -1,0 +1,61 @@
+import type { Section } from "../translated";
+
+export const contacts: Section<"contacts"> = {
+	title: "Contacto",
+	new_title: "Nuevo contacto",
+	edit_title: "Editar contacto",
+	add: "Añadir a mano",
+	fields: {
+		name: "Nombre",
+		company: "Empresa",
+		title: "Cargo",
+		phones: "Teléfono",
+		emails: "Correo",
+		address: "Dirección",
+	},
+	add_phones: "Añadir otro teléfono",
+	add_emails: "Añadir otro correo",
+	faults: {
+		name_or_company: "Introduce un nombre o una empresa.",
+		phone: "Introduce un número de 5 a 20 dígitos. Puede empezar por +.",
+		email: "Introduce una dirección como nombre@example.com.",
+		too_long: "Usa {{max, number}} caracteres como máximo.",
+	},
+	save_contact: "Guardar contacto",
+	save_to_app: "Guardar en la app",
+	save_to_phone: "Guardar en la agenda",
+	saved: "Contacto guardado",
+	saved_to_phone: "Guardado en la agenda del teléfono",
+	on_phone: "En la agenda del teléfono",
+	denied_title: "Quadrel no tiene acceso a tus contactos",
+	denied_message:
+		"El contacto queda en la app. Para añadirlo también al teléfono, permite el acceso a los contactos en Ajustes.",
+	duplicate_title: "Puede que ya tengas este contacto",
+	duplicate_message: "{{name}} tiene el mismo correo o teléfono.",
+	delete_title: "¿Eliminar este contacto?",
+	delete_message:
+		"También se elimina la foto de la tarjeta. La copia de tu agenda se conserva.",
+	select: "Seleccionar",
+	select_all: "Seleccionar todo",
+	selected_one: "{{count, number}} seleccionado",
+	selected_many: "{{count, number}} seleccionados",
+	selected_other: "{{count, number}} seleccionados",
+	export: "Exportar",
+	export_contacts: "Exportar contactos",
+	export_count_one: "Exportar {{count, number}} contacto",
+	export_count_many: "Exportar {{count, number}} de contactos",
+	export_count_other: "Exportar {{count, number}} contactos",
+	nothing_to_export: "No hay contactos que exportar",
+	formats: {
+		vcard: "vCard",
+		vcard_for: "Para teléfonos, Outlook y Contactos de Google",
+		csv: "CSV",
+		csv_for: "Para hojas de cálculo y CRM",
+	},
+	left_out_one: "{{count, number}} tarjeta aún no se ha leído y no se incluye.",
+	left_out_many:
+		"{{count, number}} de tarjetas aún no se han leído y no se incluyen.",
+	left_out_other:
+		"{{count, number}} tarjetas aún no se han leído y no se incluyen.",
+	share_file: "Compartir {{file}}",
+};

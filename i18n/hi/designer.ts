@@ -1,0 +1,75 @@
+import type { Section } from "../translated";
+
+export const designer: Section<"designer"> = {
+	choose_type: "आपके QR कोड में क्या हो?",
+	purposes: {
+		url: "वेबसाइट खोलता है",
+		text: "संदेश दिखाता है",
+		wifi: "नेटवर्क से जोड़ता है",
+		vcard: "संपर्क जोड़ता है",
+		email: "ईमेल शुरू करता है",
+		phone: "नंबर पर कॉल करता है",
+	},
+	fields: {
+		url: "वेब पता",
+		text: "टेक्स्ट",
+		ssid: "नेटवर्क का नाम (SSID)",
+		password: "पासवर्ड",
+		security: "सुरक्षा",
+		address: "ईमेल पता",
+		subject: "विषय",
+		body: "संदेश",
+		number: "फ़ोन नंबर",
+	},
+	no_security: "कोई नहीं",
+	faults: {
+		url: "example.com जैसा एक वेब पता डालें।",
+		text: "कुछ टेक्स्ट लिखें।",
+		ssid: "नेटवर्क का नाम डालें।",
+		password: "पासवर्ड डालें या सुरक्षा में “कोई नहीं” चुनें।",
+	},
+	length: "{{max, number}} में से {{used, number}} अक्षर",
+	too_long:
+		"एक कोड में ज़्यादा से ज़्यादा {{max, number}} अक्षर आते हैं और इसमें {{used, number}} हैं। इसे छोटा करें।",
+	too_many_bytes:
+		"यह कोड में नहीं आएगा, क्योंकि कुछ अक्षर और इमोजी ज़्यादा जगह लेते हैं। इसे छोटा करें।",
+	too_long_for_logo:
+		"लोगो वाले कोड के लिए यह बहुत लंबा है। लोगो हटाएँ या इसे छोटा करें।",
+	next: "आगे",
+	style: "स्टाइल",
+	picture: "QR कोड",
+	foreground: "कोड का रंग",
+	background: "बैकग्राउंड",
+	pick_foreground: "कोड का रंग चुनें",
+	pick_background: "बैकग्राउंड का रंग चुनें",
+	hue: "रंगत",
+	shade: "शेड",
+	bad_colour: "{{example}} जैसा रंग डालें।",
+	dots: "बिंदु",
+	eyes: "कोने",
+	shapes: {
+		square: "चौकोर",
+		rounded: "गोलाईदार",
+		dots: "बिंदु",
+		circle: "गोल",
+	},
+	add_logo: "लोगो जोड़ें",
+	change_logo: "लोगो बदलें",
+	remove_logo: "लोगो हटाएँ",
+	test_scan: {
+		running: "टेस्ट स्कैन जारी है…",
+		passed: "टेस्ट स्कैन सफल",
+		failed: "टेस्ट स्कैन नहीं हो पाया। गहरे रंग या चौकोर आकार आज़माएँ।",
+		unavailable: "टेस्ट स्कैन नहीं चल सका",
+	},
+	contrast: "कंट्रास्ट {{ratio}}",
+	low_contrast:
+		"कंट्रास्ट {{ratio}} है, जबकि स्कैनर को कम से कम {{min}} चाहिए। ज़्यादा अलग रंग चुनें।",
+	inverted: "कुछ स्कैनर गहरे बैकग्राउंड पर हल्के रंग का कोड नहीं पढ़ पाते।",
+	save_to_photos: "फ़ोटो में सेव करें",
+	saved_to_photos: "फ़ोटो में सेव हो गया",
+	photos_denied:
+		"Quadrel को फ़ोटो में सेव करने की अनुमति नहीं है। आप कोड शेयर कर सकते हैं।",
+	delete_title: "यह कोड मिटाएँ?",
+	delete_message: "शेयर या प्रिंट की गई कॉपी काम करती रहेंगी।",
+};

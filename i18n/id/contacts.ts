@@ -1,0 +1,53 @@
+import type { Section } from "../translated";
+
+export const contacts: Section<"contacts"> = {
+	title: "Kontak",
+	new_title: "Kontak baru",
+	edit_title: "Edit kontak",
+	add: "Tambah manual",
+	fields: {
+		name: "Nama",
+		company: "Perusahaan",
+		title: "Jabatan",
+		phones: "Telepon",
+		emails: "Email",
+		address: "Alamat",
+	},
+	add_phones: "Tambah telepon lain",
+	add_emails: "Tambah email lain",
+	faults: {
+		name_or_company: "Masukkan nama atau perusahaan.",
+		phone: "Masukkan satu nomor berisi 5 sampai 20 digit. Boleh diawali +.",
+		email: "Masukkan satu alamat seperti nama@example.com.",
+		too_long: "Gunakan maksimal {{max, number}} karakter.",
+	},
+	save_contact: "Simpan kontak",
+	save_to_app: "Simpan di aplikasi",
+	save_to_phone: "Simpan ke kontak ponsel",
+	saved: "Kontak disimpan",
+	saved_to_phone: "Disimpan ke kontak ponsel",
+	on_phone: "Ada di kontak ponsel",
+	denied_title: "Quadrel tidak dapat mengakses kontak",
+	denied_message:
+		"Kontak tersimpan di aplikasi. Untuk menambahkannya ke ponsel juga, izinkan akses kontak di Pengaturan.",
+	duplicate_title: "Kontak ini mungkin sudah ada",
+	duplicate_message: "{{name}} memiliki email atau telepon yang sama.",
+	delete_title: "Hapus kontak ini?",
+	delete_message:
+		"Foto kartunya ikut terhapus. Salinan di kontak ponsel tetap ada.",
+	select: "Pilih",
+	select_all: "Pilih semua",
+	selected_other: "{{count, number}} dipilih",
+	export: "Ekspor",
+	export_contacts: "Ekspor kontak",
+	export_count_other: "Ekspor {{count, number}} kontak",
+	nothing_to_export: "Tidak ada kontak untuk diekspor",
+	formats: {
+		vcard: "vCard",
+		vcard_for: "Untuk ponsel, Outlook, dan Google Kontak",
+		csv: "CSV",
+		csv_for: "Untuk spreadsheet dan CRM",
+	},
+	left_out_other: "{{count, number}} kartu belum dibaca dan tidak disertakan.",
+	share_file: "Bagikan {{file}}",
+};

@@ -1,0 +1,75 @@
+import type { Section } from "../translated";
+
+export const designer: Section<"designer"> = {
+	choose_type: "Apa isi kode QR Anda?",
+	purposes: {
+		url: "Membuka situs web",
+		text: "Menampilkan pesan",
+		wifi: "Menyambung ke jaringan",
+		vcard: "Menambah kontak",
+		email: "Menulis email",
+		phone: "Menelepon nomor",
+	},
+	fields: {
+		url: "Alamat web",
+		text: "Teks",
+		ssid: "Nama jaringan (SSID)",
+		password: "Kata sandi",
+		security: "Keamanan",
+		address: "Alamat email",
+		subject: "Subjek",
+		body: "Pesan",
+		number: "Nomor telepon",
+	},
+	no_security: "Tidak ada",
+	faults: {
+		url: "Masukkan satu alamat web, seperti example.com.",
+		text: "Masukkan teks.",
+		ssid: "Masukkan nama jaringan.",
+		password: "Masukkan kata sandi, atau atur Keamanan ke Tidak ada.",
+	},
+	length: "{{used, number}} dari {{max, number}} karakter",
+	too_long:
+		"Satu kode memuat maksimal {{max, number}} karakter, sedangkan ini {{used, number}}. Persingkat isinya.",
+	too_many_bytes:
+		"Ini tidak muat dalam kode karena sebagian huruf dan emoji memakan lebih banyak ruang. Persingkat isinya.",
+	too_long_for_logo:
+		"Terlalu panjang untuk kode berlogo. Hapus logo atau persingkat isinya.",
+	next: "Lanjut",
+	style: "Gaya",
+	picture: "Kode QR",
+	foreground: "Latar depan",
+	background: "Latar belakang",
+	pick_foreground: "Pilih warna latar depan",
+	pick_background: "Pilih warna latar belakang",
+	hue: "Rona",
+	shade: "Kepekatan",
+	bad_colour: "Masukkan warna seperti {{example}}.",
+	dots: "Titik",
+	eyes: "Sudut",
+	shapes: {
+		square: "Kotak",
+		rounded: "Membulat",
+		dots: "Titik",
+		circle: "Lingkaran",
+	},
+	add_logo: "Tambah logo",
+	change_logo: "Ganti logo",
+	remove_logo: "Hapus logo",
+	test_scan: {
+		running: "Menguji pindai…",
+		passed: "Uji pindai berhasil",
+		failed: "Uji pindai gagal. Coba warna yang lebih tegas atau bentuk kotak.",
+		unavailable: "Uji pindai tidak dapat dijalankan",
+	},
+	contrast: "kontras {{ratio}}",
+	low_contrast:
+		"Kontrasnya {{ratio}}, sedangkan pemindai perlu minimal {{min}}. Pilih warna yang lebih berbeda.",
+	inverted: "Sebagian pemindai tidak dapat membaca kode terang di latar gelap.",
+	save_to_photos: "Simpan ke Foto",
+	saved_to_photos: "Disimpan ke Foto",
+	photos_denied:
+		"Quadrel tidak diizinkan menyimpan ke foto Anda. Kode tetap bisa dibagikan.",
+	delete_title: "Hapus kode ini?",
+	delete_message: "Salinan yang dibagikan atau dicetak tetap berfungsi.",
+};

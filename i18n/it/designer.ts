@@ -1,0 +1,75 @@
+import type { Section } from "../translated";
+
+export const designer: Section<"designer"> = {
+	choose_type: "Cosa deve contenere il codice QR?",
+	purposes: {
+		url: "Apre un sito web",
+		text: "Mostra un messaggio",
+		wifi: "Connette a una rete",
+		vcard: "Aggiunge un contatto",
+		email: "Prepara un’e-mail",
+		phone: "Chiama un numero",
+	},
+	fields: {
+		url: "Indirizzo web",
+		text: "Testo",
+		ssid: "Nome della rete (SSID)",
+		password: "Password",
+		security: "Sicurezza",
+		address: "Indirizzo e-mail",
+		subject: "Oggetto",
+		body: "Messaggio",
+		number: "Numero di telefono",
+	},
+	no_security: "Nessuna",
+	faults: {
+		url: "Inserisci un indirizzo web, come example.com.",
+		text: "Inserisci un testo.",
+		ssid: "Inserisci il nome della rete.",
+		password: "Inserisci la password o imposta Sicurezza su Nessuna.",
+	},
+	length: "{{used, number}} di {{max, number}} caratteri",
+	too_long:
+		"Un codice contiene al massimo {{max, number}} caratteri e qui ce ne sono {{used, number}}. Accorcia il testo.",
+	too_many_bytes:
+		"Non entra in un codice, perché alcune lettere ed emoji occupano più spazio. Accorcia il testo.",
+	too_long_for_logo:
+		"È troppo lungo per un codice con logo. Rimuovi il logo o accorcia il contenuto.",
+	next: "Avanti",
+	style: "Stile",
+	picture: "Codice QR",
+	foreground: "Primo piano",
+	background: "Sfondo",
+	pick_foreground: "Scegli il colore di primo piano",
+	pick_background: "Scegli il colore di sfondo",
+	hue: "Tonalità",
+	shade: "Sfumatura",
+	bad_colour: "Inserisci un colore come {{example}}.",
+	dots: "Punti",
+	eyes: "Angoli",
+	shapes: {
+		square: "Quadrato",
+		rounded: "Smussato",
+		dots: "Punti",
+		circle: "Cerchio",
+	},
+	add_logo: "Aggiungi logo",
+	change_logo: "Cambia logo",
+	remove_logo: "Rimuovi logo",
+	test_scan: {
+		running: "Prova di lettura…",
+		passed: "Prova di lettura superata",
+		failed: "Prova di lettura fallita. Usa colori più decisi o forme quadrate.",
+		unavailable: "Prova di lettura non eseguita",
+	},
+	contrast: "contrasto {{ratio}}",
+	low_contrast:
+		"Il contrasto è {{ratio}} e ai lettori serve almeno {{min}}. Scegli colori più diversi.",
+	inverted: "Alcuni lettori non leggono un codice chiaro su sfondo scuro.",
+	save_to_photos: "Salva in Foto",
+	saved_to_photos: "Salvato in Foto",
+	photos_denied:
+		"Quadrel non ha il permesso di salvare nelle tue foto. Puoi comunque condividere il codice.",
+	delete_title: "Eliminare questo codice?",
+	delete_message: "Le copie condivise o stampate continueranno a funzionare.",
+};

@@ -1,0 +1,53 @@
+import type { Section } from "../translated";
+
+export const contacts: Section<"contacts"> = {
+	title: "連絡先",
+	new_title: "新規連絡先",
+	edit_title: "連絡先を編集",
+	add: "手入力で追加",
+	fields: {
+		name: "名前",
+		company: "会社",
+		title: "役職",
+		phones: "電話",
+		emails: "メール",
+		address: "住所",
+	},
+	add_phones: "電話番号を追加",
+	add_emails: "メールを追加",
+	faults: {
+		name_or_company: "名前か会社を入力してください。",
+		phone: "5〜20桁の番号を1つ入力してください。先頭に + も使えます。",
+		email: "name@example.com のようなアドレスを1つ入力してください。",
+		too_long: "{{max, number}}文字以内で入力してください。",
+	},
+	save_contact: "連絡先を保存",
+	save_to_app: "アプリに保存",
+	save_to_phone: "端末の連絡先に保存",
+	saved: "連絡先を保存しました",
+	saved_to_phone: "端末の連絡先に保存しました",
+	on_phone: "端末の連絡先に保存済み",
+	denied_title: "連絡先にアクセスできません",
+	denied_message:
+		"連絡先はアプリに保存されています。端末にも追加するには、設定で連絡先へのアクセスを許可してください。",
+	duplicate_title: "すでに登録済みかもしれません",
+	duplicate_message: "{{name}}とメールまたは電話番号が同じです。",
+	delete_title: "この連絡先を削除しますか？",
+	delete_message:
+		"名刺の写真も削除されます。端末の連絡先にあるコピーは残ります。",
+	select: "選択",
+	select_all: "すべて選択",
+	selected_other: "{{count, number}}件を選択中",
+	export: "書き出す",
+	export_contacts: "連絡先を書き出す",
+	export_count_other: "{{count, number}}件の連絡先を書き出す",
+	nothing_to_export: "書き出す連絡先がありません",
+	formats: {
+		vcard: "vCard",
+		vcard_for: "スマートフォン、Outlook、Google コンタクト向け",
+		csv: "CSV",
+		csv_for: "表計算ソフトやCRM向け",
+	},
+	left_out_other: "未読み取りの名刺{{count, number}}枚は含まれません。",
+	share_file: "{{file}}を共有",
+};

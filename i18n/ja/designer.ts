@@ -1,0 +1,75 @@
+import type { Section } from "../translated";
+
+export const designer: Section<"designer"> = {
+	choose_type: "どんなQRコードを作りますか？",
+	purposes: {
+		url: "サイトを開く",
+		text: "メッセージを表示",
+		wifi: "ネットワークに接続",
+		vcard: "連絡先を追加",
+		email: "メールを作成",
+		phone: "電話をかける",
+	},
+	fields: {
+		url: "ウェブアドレス",
+		text: "テキスト",
+		ssid: "ネットワーク名（SSID）",
+		password: "パスワード",
+		security: "セキュリティ",
+		address: "メールアドレス",
+		subject: "件名",
+		body: "メッセージ",
+		number: "電話番号",
+	},
+	no_security: "なし",
+	faults: {
+		url: "example.com のようなアドレスを1つ入力してください。",
+		text: "テキストを入力してください。",
+		ssid: "ネットワーク名を入力してください。",
+		password: "パスワードを入力するか、セキュリティを「なし」にしてください。",
+	},
+	length: "{{used, number}}／{{max, number}}文字",
+	too_long:
+		"コードに入るのは{{max, number}}文字までですが、{{used, number}}文字あります。短くしてください。",
+	too_many_bytes:
+		"一部の文字や絵文字は容量を多く使うため、コードに収まりません。短くしてください。",
+	too_long_for_logo:
+		"ロゴ付きのコードには長すぎます。ロゴを外すか、内容を短くしてください。",
+	next: "次へ",
+	style: "スタイル",
+	picture: "QRコード",
+	foreground: "前景色",
+	background: "背景色",
+	pick_foreground: "前景色を選択",
+	pick_background: "背景色を選択",
+	hue: "色相",
+	shade: "濃淡",
+	bad_colour: "{{example}} のように色を入力してください。",
+	dots: "ドット",
+	eyes: "コーナー",
+	shapes: {
+		square: "四角",
+		rounded: "角丸",
+		dots: "ドット",
+		circle: "円",
+	},
+	add_logo: "ロゴを追加",
+	change_logo: "ロゴを変更",
+	remove_logo: "ロゴを削除",
+	test_scan: {
+		running: "読み取りテスト中…",
+		passed: "読み取りテスト成功",
+		failed:
+			"読み取りテストに失敗しました。はっきりした色や四角い形をお試しください。",
+		unavailable: "読み取りテストを実行できません",
+	},
+	contrast: "コントラスト {{ratio}}",
+	low_contrast:
+		"コントラストが{{ratio}}です。読み取りには{{min}}以上必要です。差の大きい色を選んでください。",
+	inverted: "暗い背景に明るい色のコードは、読み取れないスキャナーもあります。",
+	save_to_photos: "写真に保存",
+	saved_to_photos: "写真に保存しました",
+	photos_denied: "写真への保存が許可されていません。コードの共有はできます。",
+	delete_title: "このコードを削除しますか？",
+	delete_message: "共有や印刷をしたコードは引き続き使えます。",
+};

@@ -1,0 +1,75 @@
+import type { Section } from "../translated";
+
+export const designer: Section<"designer"> = {
+	choose_type: "QR 코드에 무엇을 담을까요?",
+	purposes: {
+		url: "웹사이트 열기",
+		text: "메시지 표시",
+		wifi: "네트워크 연결",
+		vcard: "연락처 추가",
+		email: "이메일 작성",
+		phone: "전화 걸기",
+	},
+	fields: {
+		url: "웹 주소",
+		text: "텍스트",
+		ssid: "네트워크 이름(SSID)",
+		password: "비밀번호",
+		security: "보안",
+		address: "이메일 주소",
+		subject: "제목",
+		body: "메시지",
+		number: "전화번호",
+	},
+	no_security: "없음",
+	faults: {
+		url: "example.com 같은 웹 주소 하나를 입력하세요.",
+		text: "텍스트를 입력하세요.",
+		ssid: "네트워크 이름을 입력하세요.",
+		password: "비밀번호를 입력하거나 보안을 ‘없음’으로 설정하세요.",
+	},
+	length: "{{used, number}}/{{max, number}}자",
+	too_long:
+		"코드에는 최대 {{max, number}}자까지 담을 수 있는데 현재 {{used, number}}자입니다. 내용을 줄이세요.",
+	too_many_bytes:
+		"일부 글자와 이모지는 공간을 더 차지해 코드에 담을 수 없습니다. 내용을 줄이세요.",
+	too_long_for_logo:
+		"로고가 있는 코드에 담기에는 너무 깁니다. 로고를 제거하거나 내용을 줄이세요.",
+	next: "다음",
+	style: "스타일",
+	picture: "QR 코드",
+	foreground: "전경색",
+	background: "배경색",
+	pick_foreground: "전경색 선택",
+	pick_background: "배경색 선택",
+	hue: "색조",
+	shade: "명암",
+	bad_colour: "{{example}} 형식으로 색상을 입력하세요.",
+	dots: "점",
+	eyes: "모서리",
+	shapes: {
+		square: "사각형",
+		rounded: "둥글게",
+		dots: "점",
+		circle: "원",
+	},
+	add_logo: "로고 추가",
+	change_logo: "로고 변경",
+	remove_logo: "로고 제거",
+	test_scan: {
+		running: "스캔 테스트 중…",
+		passed: "스캔 테스트 통과",
+		failed:
+			"스캔 테스트에 실패했습니다. 더 선명한 색이나 사각형을 사용해 보세요.",
+		unavailable: "스캔 테스트를 실행하지 못했습니다",
+	},
+	contrast: "대비 {{ratio}}",
+	low_contrast:
+		"대비가 {{ratio}}입니다. 스캔하려면 {{min}} 이상이어야 합니다. 차이가 더 큰 색을 고르세요.",
+	inverted: "일부 스캐너는 어두운 배경의 밝은 코드를 읽지 못합니다.",
+	save_to_photos: "사진에 저장",
+	saved_to_photos: "사진에 저장했습니다",
+	photos_denied: "사진에 저장할 권한이 없습니다. 코드를 공유할 수는 있습니다.",
+	delete_title: "이 코드를 삭제할까요?",
+	delete_message: "공유하거나 인쇄한 코드는 계속 작동합니다.",
+};

@@ -1,0 +1,61 @@
+import type { Section } from "../translated";
+
+export const contacts: Section<"contacts"> = {
+	title: "Contato",
+	new_title: "Novo contato",
+	edit_title: "Editar contato",
+	add: "Adicionar manualmente",
+	fields: {
+		name: "Nome",
+		company: "Empresa",
+		title: "Cargo",
+		phones: "Telefone",
+		emails: "E-mail",
+		address: "Endereço",
+	},
+	add_phones: "Adicionar outro telefone",
+	add_emails: "Adicionar outro e-mail",
+	faults: {
+		name_or_company: "Digite um nome ou uma empresa.",
+		phone: "Digite um número de 5 a 20 dígitos. Ele pode começar com +.",
+		email: "Digite um endereço como nome@example.com.",
+		too_long: "Use no máximo {{max, number}} caracteres.",
+	},
+	save_contact: "Salvar contato",
+	save_to_app: "Salvar no app",
+	save_to_phone: "Salvar na agenda",
+	saved: "Contato salvo",
+	saved_to_phone: "Salvo na agenda do celular",
+	on_phone: "Na agenda do celular",
+	denied_title: "O Quadrel não tem acesso aos contatos",
+	denied_message:
+		"O contato fica no app. Para adicioná-lo também ao celular, permita o acesso aos contatos nos Ajustes.",
+	duplicate_title: "Talvez você já tenha este contato",
+	duplicate_message: "{{name}} tem o mesmo e-mail ou telefone.",
+	delete_title: "Excluir este contato?",
+	delete_message:
+		"A foto do cartão também será excluída. A cópia na agenda do celular permanece.",
+	select: "Selecionar",
+	select_all: "Selecionar tudo",
+	selected_one: "Selecionados: {{count, number}}",
+	selected_many: "Selecionados: {{count, number}}",
+	selected_other: "Selecionados: {{count, number}}",
+	export: "Exportar",
+	export_contacts: "Exportar contatos",
+	export_count_one: "Exportar {{count, number}} contato",
+	export_count_many: "Exportar {{count, number}} de contatos",
+	export_count_other: "Exportar {{count, number}} contatos",
+	nothing_to_export: "Nenhum contato para exportar",
+	formats: {
+		vcard: "vCard",
+		vcard_for: "Para celulares, Outlook e Contatos do Google",
+		csv: "CSV",
+		csv_for: "Para planilhas e CRMs",
+	},
+	left_out_one: "{{count, number}} cartão ainda não foi lido e fica de fora.",
+	left_out_many:
+		"{{count, number}} de cartões ainda não foram lidos e ficam de fora.",
+	left_out_other:
+		"{{count, number}} cartões ainda não foram lidos e ficam de fora.",
+	share_file: "Compartilhar {{file}}",
+};

@@ -1,0 +1,57 @@
+import type { Section } from "../translated";
+
+export const contacts: Section<"contacts"> = {
+	title: "Kişi",
+	new_title: "Yeni kişi",
+	edit_title: "Kişiyi düzenle",
+	add: "Elle ekle",
+	fields: {
+		name: "Ad",
+		company: "Şirket",
+		title: "Unvan",
+		phones: "Telefon",
+		emails: "E-posta",
+		address: "Adres",
+	},
+	add_phones: "Başka telefon ekle",
+	add_emails: "Başka e-posta ekle",
+	faults: {
+		name_or_company: "Bir ad veya şirket girin.",
+		phone: "5 ila 20 haneli tek bir numara girin. + ile başlayabilir.",
+		email: "ad@example.com gibi tek bir adres girin.",
+		too_long: "En fazla {{max, number}} karakter kullanın.",
+	},
+	save_contact: "Kişiyi kaydet",
+	save_to_app: "Uygulamaya kaydet",
+	save_to_phone: "Rehbere kaydet",
+	saved: "Kişi kaydedildi",
+	saved_to_phone: "Rehbere kaydedildi",
+	on_phone: "Telefon rehberinizde",
+	denied_title: "Quadrel rehberinize erişemiyor",
+	denied_message:
+		"Kişi uygulamada saklanıyor. Rehbere de eklemek için Ayarlar’dan kişilere erişim izni verin.",
+	duplicate_title: "Bu kişi zaten kayıtlı olabilir",
+	duplicate_message: "{{name}} aynı e-postaya veya telefona sahip.",
+	delete_title: "Bu kişi silinsin mi?",
+	delete_message: "Kartvizit fotoğrafı da silinir. Rehberinizdeki kopya kalır.",
+	select: "Seç",
+	select_all: "Tümünü seç",
+	selected_one: "{{count, number}} seçildi",
+	selected_other: "{{count, number}} seçildi",
+	export: "Dışa aktar",
+	export_contacts: "Kişileri dışa aktar",
+	export_count_one: "{{count, number}} kişiyi dışa aktar",
+	export_count_other: "{{count, number}} kişiyi dışa aktar",
+	nothing_to_export: "Dışa aktarılacak kişi yok",
+	formats: {
+		vcard: "vCard",
+		vcard_for: "Telefonlar, Outlook ve Google Kişiler için",
+		csv: "CSV",
+		csv_for: "Tablolar ve CRM sistemleri için",
+	},
+	left_out_one:
+		"{{count, number}} kartvizit henüz okunmadığı için dahil edilmiyor.",
+	left_out_other:
+		"{{count, number}} kartvizit henüz okunmadığı için dahil edilmiyor.",
+	share_file: "Paylaş: {{file}}",
+};

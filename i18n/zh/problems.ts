@@ -1,0 +1,33 @@
+import type { Section } from "../translated";
+
+export const problems: Section<"problems"> = {
+	invalid_request: "服务器无法接受此请求，请检查后重试。",
+	code_invalid: "验证码错误或已过期。",
+	sign_in_failed: "登录失败，请重试。",
+	method_unavailable: "此登录方式暂不可用。",
+	proof_invalid: "无法确认应用商店的购买凭证。",
+	unauthorized: "请重新登录。",
+	account_deleted: "此账户已被删除。",
+	subscription_required: "此功能需要有效订阅。",
+	not_found: "服务器不提供此功能。",
+	too_large: "内容过大，无法发送。",
+	not_an_image: "此文件不是可读取的图片。",
+	rate_limited: "尝试次数过多，请稍后再试。",
+	internal: "服务器出现问题，请重试。",
+	ai_failed: "服务器未能给出回答。",
+	mail_failed: "邮件发送失败，请检查地址后重试。",
+	busy: "服务器繁忙，请稍后再试。",
+	store_unavailable: "暂时无法连接应用商店。",
+	unavailable: "服务器暂不可用，请稍后再试。",
+	unreachable: "无法连接服务器，请检查网络。",
+	timeout: "等待超时，请重试。",
+	invalid_reply: "无法理解服务器的响应。如果此 Wi-Fi 有登录页面，请先登录。",
+	storage_full: "手机存储空间已满，请清理后重试。",
+	archive_too_large:
+		"资料库超过 3.8 GB，无法放入一个压缩包。请分享并删除最大的文档后重试。",
+	document_full: "每个文档最多 50 页。请先保存，再新建文档。",
+	library_closed: "此账户已不在这部手机上登录。",
+	purchase_failed: "购买未完成。",
+	nothing_to_restore: "未找到有效订阅。",
+	unknown: "操作失败，请重试。",
+};
