@@ -1,7 +1,7 @@
-import { deleteKeyValueFile, openKeyValueFile } from "@/config/key-value";
+import { eraseKeyValueFile, openKeyValueFile } from "@/config/key-value";
 import type { User } from "@/contract/account";
 
-// MMKV appends, so a removed key stays readable. Each account gets a file that can be deleted whole.
+// MMKV appends, so a removed key stays readable. Each account gets a file that can be erased whole.
 
 export interface Preferences {
 	/** Cards and item summaries may be sent to the server. */
@@ -38,5 +38,5 @@ export function writeAccountSettings({
 }
 
 export function deleteAccountSettings(accountId: string): void {
-	deleteKeyValueFile(fileId(accountId));
+	eraseKeyValueFile(fileId(accountId));
 }

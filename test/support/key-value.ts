@@ -14,7 +14,7 @@ export function openKeyValueFile(id) {
 	};
 }
 
-export function deleteKeyValueFile(id) {
+export function eraseKeyValueFile(id) {
 	keyValueDisk.beforeChange();
 	keyValueDisk.files.delete(id);
 }
