@@ -1,6 +1,7 @@
-import axios, { type AxiosError, type AxiosResponse } from "axios";
+import axios, { type AxiosResponse } from "axios";
 import { ERROR_STATUS, errorReplySchema } from "@/contract/errors";
 import { Problem, type ProblemCode } from "@/core/problem";
+import { withTimeout } from "@/utils/timeout";
 import type { Backend, BackendRequest } from "./backend";
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -13,34 +14,46 @@ function refusalCode({ status, data }: AxiosResponse): ProblemCode {
 }
 
 export function createHttpBackend(url: string): Backend {
-	const http = axios.create({
-		baseURL: url,
-		validateStatus: null,
-		transitional: { clarifyTimeoutError: true },
-	});
+	const http = axios.create({ baseURL: url, validateStatus: null });
 
-	async function send<Reply>(
-		request: BackendRequest<Reply>,
+	/** Keeps its own time: Android reports a timeout as a network error, and iOS counts only silence. */
+	function exchange(
+		request: BackendRequest<unknown>,
 		token?: string,
-	): Promise<Reply> {
-		const response = await http
+	): Promise<AxiosResponse> {
+		const attempt = new AbortController();
+		const stop = (): void => attempt.abort();
+		if (request.signal?.aborted) stop();
+		request.signal?.addEventListener("abort", stop);
+		const response = http
 			.request({
 				method: request.method,
 				url: request.path,
 				params: request.query,
 				data: request.body,
-				timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-				signal: request.signal,
+				signal: attempt.signal,
 				headers: {
 					Authorization: token && `Bearer ${token}`,
 					"Content-Type": request.contentType,
 				},
 			})
-			.catch((error: AxiosError) => {
-				throw new Problem(
-					error.code === "ETIMEDOUT" ? "timeout" : "unreachable",
-				);
+			.catch(() => {
+				throw new Problem("unreachable");
 			});
+		return withTimeout(
+			response,
+			request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+		).finally(() => {
+			request.signal?.removeEventListener("abort", stop);
+			stop();
+		});
+	}
+
+	async function send<Reply>(
+		request: BackendRequest<Reply>,
+		token?: string,
+	): Promise<Reply> {
+		const response = await exchange(request, token);
 		if (response.status >= 300) throw new Problem(refusalCode(response));
 		if (!request.reply && response.status === 204) return undefined as Reply;
 		const reply = request.reply?.safeParse(response.data);
