@@ -12,6 +12,9 @@ import { useOverlays } from "@/stores/overlays";
 import { Button } from "./Button";
 import { Text } from "./Text";
 
+// For Android's Back the dialog keeps its first handler, so this must not hold on to one question.
+const decline = (): void => useOverlays.getState().question?.answer(false);
+
 /** Shows what `ask` asks. */
 export function QuestionDialog(): ReactNode {
 	const { t } = useTranslation();
@@ -23,11 +26,7 @@ export function QuestionDialog(): ReactNode {
 
 	if (!question) return null;
 	return (
-		<Dialog.Root
-			open
-			onOpenChange={() => question.answer(false)}
-			style={StyleSheet.absoluteFill}
-		>
+		<Dialog.Root open onOpenChange={decline} style={StyleSheet.absoluteFill}>
 			<Dialog.Overlay
 				accessible={false}
 				style={tw`absolute inset-0 items-center justify-center bg-black/70`}

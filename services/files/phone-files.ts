@@ -32,8 +32,9 @@ export const phoneFiles: FileService = {
 	copy: async (fromUri, toUri) =>
 		new File(fromUri).copy(emptyFile(toUri), { overwrite: true }),
 	async size(uri) {
-		const file = new File(uri);
-		return file.exists ? file.size : null;
+		// iOS can refuse to make a `File` of a folder's path.
+		const { exists, isDirectory } = Paths.info(uri);
+		return exists && !isDirectory ? new File(uri).size : null;
 	},
 	async list(folderUri) {
 		const folder = new Directory(folderUri);
