@@ -1,6 +1,6 @@
 import { type User, userReplySchema } from "@/contract/account";
 import { isEntitled } from "@/core/entitlement";
-import { Problem } from "@/core/problem";
+import { Problem, type ProblemCode, problemCode } from "@/core/problem";
 import type { BackendRequest } from "@/services/backend/backend";
 import type {
 	BillingService,
@@ -15,6 +15,14 @@ import { withTimeout } from "@/utils/timeout";
 import { sendSignedIn } from "./session/send-signed-in";
 
 const STORE_TIMEOUT_MS = 10_000;
+/** A store's own errors come as `unknown`. */
+const NO_ANSWER: ProblemCode[] = [
+	"unknown",
+	"timeout",
+	"unreachable",
+	"unavailable",
+	"store_unavailable",
+];
 
 let requestsSent = 0;
 let newestApplied = 0;
@@ -23,6 +31,7 @@ let newestApplied = 0;
 async function exchangeUser(
 	services: Services,
 	request: Omit<BackendRequest, "reply">,
+	{ mayHaveRenewed = false } = {},
 ): Promise<User> {
 	const order = ++requestsSent;
 	const { user } = await sendSignedIn(services, {
@@ -31,9 +40,16 @@ async function exchangeUser(
 	});
 	// Closing the store's sheet starts a check, whose slower reply must not undo the purchase.
 	const isStale = request.method === "GET" && order < newestApplied;
-	if (!isStale && signedInSession()?.user.id === user.id) {
+	const known = signedInSession()?.user;
+	if (!isStale && known?.id === user.id) {
 		newestApplied = request.method === "GET" ? order : ++requestsSent;
-		updateSignedIn({ user, entitled: isEntitled(user, Date.now()) });
+		// The server learns of a renewal only from the store's proof.
+		const isInDoubt =
+			mayHaveRenewed &&
+			user.entitlement === "expired" &&
+			user.entitlementExpiresAt === known.entitlementExpiresAt;
+		const kept = isInDoubt ? known : user;
+		updateSignedIn({ user: kept, entitled: isEntitled(kept, Date.now()) });
 	}
 	return user;
 }
@@ -53,11 +69,18 @@ async function sendCurrentProof(services: Services): Promise<void> {
 	if (proof) await sendProof(services, proof);
 }
 
-/** Never rejects: without an answer from the server, the last known entitlement holds. */
+/** Never rejects: without an answer from the server or the store, the last known entitlement holds. */
 export async function checkEntitlement(services: Services): Promise<void> {
 	try {
-		await sendCurrentProof(services).catch(() => undefined);
-		const user = await exchangeUser(services, { method: "GET", path: "/me" });
+		const mayHaveRenewed = await sendCurrentProof(services).then(
+			() => false,
+			(error) => NO_ANSWER.includes(problemCode(error)),
+		);
+		const user = await exchangeUser(
+			services,
+			{ method: "GET", path: "/me" },
+			{ mayHaveRenewed },
+		);
 		const locale = useDevice.getState().language;
 		if (locale && locale !== user.locale) {
 			await sendSignedIn(services, {
