@@ -61,6 +61,17 @@ export async function failUnansweredQuestions(orm: Orm): Promise<void> {
 		.where(eq(chatMessages.status, "sending"));
 }
 
+/** An answer repeats the details of what it cites. Its citations stay. */
+export async function blankAnswersCiting(
+	orm: Orm,
+	itemId: string,
+): Promise<void> {
+	await orm
+		.update(chatMessages)
+		.set({ text: "" })
+		.where(sql`instr(${chatMessages.citedItemIds}, ${JSON.stringify(itemId)})`);
+}
+
 export async function deleteThread(orm: Orm): Promise<void> {
 	await orm.delete(chatMessages);
 }

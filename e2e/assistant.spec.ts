@@ -49,6 +49,7 @@ test("acceptance 11: the answer cites who works at a bank, and the citation open
 	await phone.button("Delete").click();
 	await phone.button("Delete").last().click();
 	await expect(phone.text("Deleted item")).toBeVisible();
+	await expect(phone.text(/Dana Whitfield/)).toHaveCount(0);
 
 	await phone.field("Your question").click();
 	await phone.text("Who works at a bank?").click();

@@ -1,15 +1,19 @@
 import type { ItemRef } from "@/contract/items";
+import { blankAnswersCiting } from "@/db/chat-messages";
 import { deleteItemRow } from "@/db/items";
 import type { Library } from "@/db/library";
-import { itemFolder } from "@/db/library-files";
 import type { CollectionItemRecord } from "@/db/schema";
+import { withoutStrayFiles } from "./item-files";
 
 /** Removes an item, its files and its places in collections, and gives those places back. */
-export async function deleteItem(
+export function deleteItem(
 	library: Library,
 	item: ItemRef,
 ): Promise<CollectionItemRecord[]> {
-	const places = await library.db.erase((orm) => deleteItemRow(orm, item));
-	await library.files.remove(itemFolder(item));
-	return places;
+	return withoutStrayFiles(library, item, () =>
+		library.db.erase(async (orm) => {
+			await blankAnswersCiting(orm, item.id);
+			return deleteItemRow(orm, item);
+		}),
+	);
 }

@@ -14,9 +14,11 @@ export function AnswerMessage({
 	const { t } = useTranslation();
 	return (
 		<View style={tw`items-start gap-2 py-2`}>
-			<View style={tw`max-w-full rounded-2xl bg-sheet px-4 py-3`}>
-				<Text>{message.text}</Text>
-			</View>
+			{message.text !== "" && (
+				<View style={tw`max-w-full rounded-2xl bg-sheet px-4 py-3`}>
+					<Text>{message.text}</Text>
+				</View>
+			)}
 			{message.citations.length > 0 && (
 				<View style={tw`w-full flex-row flex-wrap gap-2`}>
 					{message.citations.map(({ id, item }) =>

@@ -5,6 +5,7 @@ import { findItem } from "@/db/items";
 import type { Library } from "@/db/library";
 import { itemFolder } from "@/db/library-files";
 import type { CodeRecord } from "@/db/schema";
+import { withoutStrayFiles } from "../item-files";
 
 type Revision = Pick<CodeRecord, "id" | "updatedAt">;
 
@@ -44,15 +45,17 @@ export async function saveCode(
 	const revision = { id, updatedAt };
 	const logoPath = pathOf("logo", revision);
 	try {
-		await library.files.write(codePicturePath(revision), png);
-		if (logo) await library.files.write(logoPath, logo);
-		await library.db.write((orm) =>
-			putCode(orm, content, {
-				...revision,
-				...style,
-				logoPath: logo && logoPath,
-			}),
-		);
+		await withoutStrayFiles(library, { kind: "code", id }, async () => {
+			await library.files.write(codePicturePath(revision), png);
+			if (logo) await library.files.write(logoPath, logo);
+			await library.db.write((orm) =>
+				putCode(orm, content, {
+					...revision,
+					...style,
+					logoPath: logo && logoPath,
+				}),
+			);
+		});
 	} catch (error) {
 		await removeFiles(library, revision);
 		throw error;

@@ -10,6 +10,7 @@ import {
 } from "@/stores/account-settings";
 import { resetAccountStores } from "@/stores/reset";
 import { type Session, setSession, useSession } from "@/stores/session";
+import { tidyAfterKill } from "../item-files";
 
 /** Changes who is using the app, and drops all that the one before left in memory. */
 export async function enterSession(next: Session): Promise<void> {
@@ -31,6 +32,7 @@ async function openWatchedLibrary(
 	const library = await openLibrary(services, accountId);
 	// Left by a kill or a sign-out. A full disk must not keep the account from opening.
 	await library.db.write(failUnansweredQuestions).catch(() => undefined);
+	await tidyAfterKill(services.files, library).catch(() => undefined);
 	library.db.onChange(() =>
 		queryClient.invalidateQueries({ queryKey: [accountId] }),
 	);
