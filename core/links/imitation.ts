@@ -12,6 +12,8 @@ const SHORTEST_COMPARED_NAME = 6;
 /** Servers are often called `dh1` or the like, so short names count only as the site. */
 const SHORTEST_SUBDOMAIN_NAME = 5;
 const GENERAL_ENDING = /^(?:com|net|org|gov|co\.[a-z]{2})[.-]/;
+/** These make the rest of a host look like a path. */
+const FALSE_SLASH = /[\u1735\u2041\u2044\u2215\u2571\u27cb\u29f8]/;
 
 let namesBySkeleton: Map<string, string> | undefined;
 
@@ -29,9 +31,9 @@ function withoutAccents(text: string): string {
 }
 
 function skeletonOf(label: string): string {
-	return withoutAccents(
-		withoutConfusables(withoutAccents(label)),
-	).toLowerCase();
+	return withoutAccents(withoutConfusables(withoutAccents(label)))
+		.toLowerCase()
+		.replace(/vv/g, "w");
 }
 
 function nameLookingLike(label: string): string | undefined {
@@ -49,6 +51,7 @@ export function isLookalike(host: string, site: Site): boolean {
 	return labels.some(
 		(label) =>
 			mixesScripts(label) ||
+			FALSE_SLASH.test(label) ||
 			isCyrillicPosingAsLatin(label, topLevel) ||
 			((label === siteName || label.length >= SHORTEST_SUBDOMAIN_NAME) &&
 				nameLookingLike(label) !== undefined),
@@ -70,7 +73,11 @@ function isWithinOneEdit(a: string, b: string): boolean {
 
 /** The well-known name that the site's own nearly spells. */
 export function nearlySpelledName(site: Site): string | undefined {
-	if (WELL_KNOWN_NAMES.has(site.name) || INNOCENT_NEIGHBOURS.has(site.name))
+	if (
+		WELL_KNOWN_NAMES.has(site.name) ||
+		INNOCENT_NEIGHBOURS.has(site.name) ||
+		INNOCENT_NEIGHBOURS.has(site.domain)
+	)
 		return undefined;
 	const spelled = readableHost(site.name).replace(/-/g, "");
 	return Array.from(WELL_KNOWN_NAMES).find(
@@ -83,7 +90,7 @@ export function nearlySpelledName(site: Site): string | undefined {
 export function borrowedDomain(host: string, site: Site): string | undefined {
 	const bareHost = host.replace(/\.$/, "");
 	const siteStart = bareHost.length - site.domain.length;
-	for (const { 0: word, index } of bareHost.matchAll(/[^.-]+/g)) {
+	for (const { 0: word, index } of bareHost.matchAll(/[^._-]+/g)) {
 		if (!WELL_KNOWN_NAMES.has(word) || index >= siteStart) continue;
 		const rest = bareHost.slice(index);
 		if (rest[word.length] !== ".") continue;

@@ -7,6 +7,9 @@ export interface Site {
 	name: string;
 }
 
+/** The public suffix list lacks the ending of Amazon's Belgian shop, and some governments'. */
+const BELOW_UNLISTED_SUFFIX = /^([^.]+)\.(?:com\.be|gov\.[a-z]{2})$/;
+
 export function siteOf(host: string): Site {
 	const { parse }: typeof import("tldts") = require("tldts");
 	const bareHost = host.replace(/\.$/, "");
@@ -14,6 +17,10 @@ export function siteOf(host: string): Site {
 		allowPrivateDomains: true,
 		extractHostname: false,
 	});
+	const [ownDomain, name] =
+		BELOW_UNLISTED_SUFFIX.exec(bareHost.split(".").slice(-3).join(".")) ?? [];
+	if (ownDomain && name && ownDomain.endsWith(`.${domain}`))
+		return { domain: ownDomain, name };
 	return { domain: domain ?? bareHost, name: domainWithoutSuffix ?? "" };
 }
 

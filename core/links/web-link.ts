@@ -37,7 +37,7 @@ const IPV4 = /^\d+\.\d+\.\d+\.\d+$/;
 const INSTALLER =
 	/\.(?:apk|apks|apkm|xapk|aab|ipa|mobileconfig|exe|msi|msix|appx|dmg|pkg|deb|bat|scr|vbs)(?:;[^/]{0,200}|[. ]{0,9})$/i;
 const CARRIED_LINK =
-	/(?:https?:[/\\]+|[=?#]\s?[/\\]{2,})([^\s/\\?#&"<>,;|]+)/gi;
+	/(?:https?:[/\\]+|[=?#]\s?[/\\]{2,})(?:[^\s/\\?#&]*@)?([^\s/\\?#&"<>,;|]+)/gi;
 
 /** Finds the host in the text of a link, by the URL standard's authority state. */
 export function splitAtHost(link: string): WrittenLink {

@@ -37,12 +37,14 @@ export const WELL_KNOWN_NAMES = new Set(
 	WELL_KNOWN_DOMAINS.map((domain) => domain.split(".")[0]),
 );
 
-/** Words and established names that happen to lie one edit from a well-known name. */
+/** Words and established sites that happen to lie one edit from a well-known name. */
 export const INNOCENT_NEIGHBOURS = new Set(
 	words(`finance cooking looking hooking booming booting bookings cloud revolt strip stripes
 		striped strike stride strive strife stripo tripe officer offices twister titter
 		discard telegraf minted hinted tinted vented vinten costo cosco mercuri fastrack
-		sparkassen outlooks correo correio ringo`),
+		sparkassen outlooks correo correio ringo postal webchat
+		telegra.ph shope.ee shoper.pl ubank.com.au nbank.de citicbank.com idfcbank.com
+		weechat.org amazone.de`),
 );
 
 /** Services on which anyone can point a short address anywhere. */
