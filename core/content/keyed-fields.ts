@@ -1,4 +1,5 @@
 // The form that WIFI, MECARD and MATMSG share: PREFIX:KEY:value;KEY:value;;
+import { trimmed } from "./trimmed";
 
 /** Splits at each separator that no backslash escapes. The parts keep their escapes. */
 export function splitUnescaped(text: string, separator: string): string[] {
@@ -14,6 +15,19 @@ export function splitUnescaped(text: string, separator: string): string[] {
 	return [...parts, text.slice(start)];
 }
 
+const KEY = /^\s*[A-Z][A-Z\d-]{0,15}:/i;
+
+/** Many generators leave a semicolon in a value unescaped, so a part with no key continues the one before. */
+export function splitFields(body: string): string[] {
+	const fields: string[][] = [];
+	for (const part of splitUnescaped(body, ";")) {
+		const last = fields[fields.length - 1];
+		if (last?.[0] && trimmed(part) && !KEY.test(part)) last.push(part);
+		else fields.push([part]);
+	}
+	return fields.map((parts) => parts.join(";"));
+}
+
 /** A backslash before a letter or digit escapes nothing, and is part of the value. */
 export function withoutEscapes(value: string): string {
 	return value.replace(/\\([^a-z0-9])/gi, "$1");
@@ -27,8 +41,8 @@ export interface KeyedFields {
 }
 
 export function readKeyedFields(text: string): KeyedFields {
-	const parts = splitUnescaped(text.slice(text.indexOf(":") + 1), ";").map(
-		(part) => part.trimStart(),
+	const parts = splitFields(text.slice(text.indexOf(":") + 1)).map((part) =>
+		part.trimStart(),
 	);
 	const written = (key: string): string[] =>
 		parts

@@ -14,6 +14,26 @@ test.each([
 		"url",
 		{ host: "a.example", openUrl: "https://a.example/Menu" },
 	],
+	[
+		"WIFI:T:WPA;S:Bar;Grill;P:plum;tree;;\nWelcome",
+		"wifi",
+		{ ssid: "Bar;Grill", password: "plum;tree" },
+	],
+	[
+		"MATMSG:TO:a@x.example;BODY:Hello; see you;;",
+		"text",
+		{ body: "Hello; see you" },
+	],
+	[
+		"sms:+12025550100;body=Hi",
+		"text",
+		{ number: "+12025550100", body: "Hi", canOpen: true },
+	],
+	[
+		card("N:;;;;", "FN:Acme", "ORG:Acme", "X-ABShowAs:COMPANY"),
+		"vcard",
+		{ name: "", company: "Acme" },
+	],
 	["www.a.example", "text", { canOpen: false }],
 	[
 		"wifi:s:Home\\;Net;t:wpa;p:a\\\\;h:TRUE",
@@ -203,6 +223,7 @@ test.each([
 describe("titles and masks", () => {
 	test.each([
 		["WIFI:S:Home;P:hunter\\;2;;", "Home"],
+		["WIFI:S:Home;P:my;hunter2;;", "Home"],
 		[" wifi:p:hunter2", "wifi:p:••••••••"],
 		["otpauth://totp/Shop:ada?%53ecret=hunter2", "Shop · ada"],
 		[

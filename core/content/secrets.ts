@@ -1,5 +1,5 @@
 import { percentDecoded } from "@/core/links/percent";
-import { splitUnescaped } from "./keyed-fields";
+import { splitFields } from "./keyed-fields";
 import { trimmed } from "./trimmed";
 import { splitOnce } from "./uri";
 
@@ -11,7 +11,7 @@ export function maskSecrets(raw: string): string {
 	const text = trimmed(raw);
 	if (/^WIFI:/i.test(text)) {
 		const [prefix, body] = splitOnce(raw, ":");
-		const parts = splitUnescaped(body, ";").map((part) =>
+		const parts = splitFields(body).map((part) =>
 			part.replace(/^(\s*P:)[\s\S]+/i, `$1${MASK}`),
 		);
 		return `${prefix}:${parts.join(";")}`;

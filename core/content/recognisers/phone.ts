@@ -48,7 +48,7 @@ export function recogniseTel(text: string): Recognised | null {
 }
 
 export function recogniseSms(text: string): Recognised | null {
-	const head = /^(?:sms|mms)(?:to)?:([^:?&]*)([:?&]?)/i.exec(text);
+	const head = /^(?:sms|mms)(?:to)?:([^:?&]*?)([:?&]|;(?=body=)|$)/i.exec(text);
 	if (!head) return null;
 	const rest = text.slice(head[0].length);
 	const body = head[2] === ":" ? rest : readUri(`sms:?${rest}`).first("body");

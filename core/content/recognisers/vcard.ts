@@ -29,8 +29,11 @@ function readCard(lines: ContentLine[]): CardFields {
 		named(name)
 			.map(({ value }) => read(value))
 			.find(Boolean) ?? "";
+	// A company's card repeats the company in FN.
+	const shownName =
+		/^company$/i.test(first("X-ABSHOWAS")) && first("ORG") ? "" : first("FN");
 	return {
-		name: first("FN") || first("N", (value) => fullName(partsOf(value))),
+		name: shownName || first("N", (value) => fullName(partsOf(value))),
 		company: first("ORG", (value) => partsOf(value).find(Boolean)),
 		title: first("TITLE"),
 		phones: valuesOf(named("TEL").filter((line) => !isFax(line))),
