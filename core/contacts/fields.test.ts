@@ -11,6 +11,11 @@ const faultsOf = (fields) =>
 test.each([
 	[" (030) 123\u201145 ", "(030) 123-45"],
 	["\u202a+971\u00a04 000 1234\u202c", "+971 4 000 1234"],
+	["Tel. +49 30 1234567", "+49 30 1234567"],
+	["Mobile: 07700 900123,", "07700 900123"],
+	["☎️ 415·555·0123", "415.555.0123"],
+	["tel://+14155550123", "+14155550123"],
+	["'+14155550123", "+14155550123"],
 	["٠١٢٣٤", "01234"],
 	["९८७६५ ४३२१०", "98765 43210"],
 	["＋８１（３）１２３４ー５６７８", "+81(3)1234-5678"],
@@ -24,6 +29,19 @@ test.each([
 });
 
 test.each([
+	"Ana Reed <ana@x.example>",
+	"mailto:ana@x.example?subject=Hi",
+	"Email:ana@x.example",
+	"ana@x.example.",
+	"ａｎａ＠x。example",
+])("the address in %j is saved bare", (typed) =>
+	expect(cleanContact({ ...EMPTY_CONTACT, emails: [typed] }).emails).toEqual([
+		"ana@x.example",
+	]),
+);
+
+test.each([
+	[{ emails: ["A <a@x.example>, B <b@x.example>"] }, "email"],
 	[{ phones: ["1234"] }, "phone"],
 	[{ phones: ["123456789012345678901"] }, "phone"],
 	[{ phones: ["123 x456"] }, "phone"],
@@ -42,6 +60,17 @@ test.each([
 	["Sam Reed Jr.", "|Sam||Reed|Jr."],
 	["Budi Santoso, S.E., M.B.A.", "|Budi||Santoso|S.E., M.B.A."],
 	["Reed, Sam T.", "|Sam|T.|Reed|"],
+	["REED, SAM", "|SAM||REED|"],
+	["Sam Reed, PharmD", "|Sam||Reed|PharmD"],
+	["Sam Reed, CISSP", "|Sam||Reed|CISSP"],
+	["SAM REED, RN", "|SAM||REED|RN"],
+	["Dr. rer. nat. Ute Heide", "Dr. rer. nat.|Ute||Heide|"],
+	["Doç. Dr. Ayşe Kaya", "Doç. Dr.|Ayşe||Kaya|"],
+	["DUPONT Jean", "|Jean||DUPONT|"],
+	["María José García López", "|María|José|García López|"],
+	["田中一", "|一||田中|"],
+	["さくら", "|さくら|||"],
+	["Phil Reed", "|Phil||Reed|"],
 	["Van Morris", "|Van||Morris|"],
 	["Dr. Okoro", "Dr.|||Okoro|"],
 	["Sukarno", "|Sukarno|||"],

@@ -19,7 +19,7 @@ export const MAX_VALUES = 50;
 
 export type ContactFault = "name_or_company" | "phone" | "email" | "too_long";
 
-const BASIC_EMAIL = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
+const BASIC_EMAIL = /^[^\s@,;:<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 // biome-ignore lint/suspicious/noControlCharactersInRegex: no address book or spreadsheet can hold these
 const CONTROL_CHARACTERS = /[\x00-\x08\x0e-\x1f\x7f]/g;
 
@@ -27,10 +27,14 @@ function cleanText(text: string): string {
 	return text.replace(CONTROL_CHARACTERS, "").trim();
 }
 
+/** The bare address, from one copied out of a sentence, a mail's header or a link. */
 export function cleanEmail(typed: string): string {
 	return cleanText(withoutFormatMarks(typed).normalize("NFKC"))
-		.replace(/^mailto:/i, "")
-		.replace(/^<(.*)>$/, "$1");
+		.replaceAll("。", ".")
+		.replace(/[.,;]$/, "")
+		.replace(/^[^<>@]*<([^<>]*@[^<>@]*)>$/, "$1")
+		.replace(/^e?-?mail ?: ?/i, "")
+		.replace(/^mailto:([^?]*).*/i, "$1");
 }
 
 export function isValidEmail(email: string): boolean {
