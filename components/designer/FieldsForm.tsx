@@ -1,7 +1,7 @@
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInputProps } from "react-native";
+import { Platform, type TextInputProps } from "react-native";
 import type { ZodType } from "zod";
 import { FormField } from "@/components/ui/FormField";
 import {
@@ -26,8 +26,12 @@ const INPUTS = {
 	url: { ...VERBATIM, inputMode: "url" },
 	text: PROSE,
 	ssid: VERBATIM,
-	// It is shown, since the code shows it to anyone. This keyboard keeps Android from learning it.
-	password: { ...VERBATIM, keyboardType: "visible-password" },
+	// It is shown, since the code shows it to anyone. These keyboards keep Android from
+	// learning it, and iOS from curling its quotes and joining its hyphens.
+	password: {
+		...VERBATIM,
+		keyboardType: Platform.OS === "ios" ? "ascii-capable" : "visible-password",
+	},
 	address: { ...VERBATIM, inputMode: "email" },
 	subject: {},
 	body: PROSE,

@@ -8,6 +8,7 @@ import {
 	render,
 	screen,
 } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { App } from "@/app/app";
 import { queryClient } from "@/config/query-client";
 import { insertItem } from "@/db/items";
@@ -129,6 +130,10 @@ test("every screen renders, from the first launch to deleting the account", asyn
 	await tapLabelled("Create");
 	await tap("Joins a network");
 	await type("Network name (SSID)", "Home;Net");
+	expect(await labelled("Password")).toHaveProp(
+		"keyboardType",
+		{ ios: "ascii-capable", android: "visible-password" }[Platform.OS],
+	);
 	await tap("None");
 	await tap("Next");
 	await tapLabelled("Pick the foreground colour");
