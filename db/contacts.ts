@@ -65,9 +65,12 @@ export async function updateContact(
 }
 
 /** Newest first, since that is the card someone may be waiting for. */
-export async function nextPendingCard(orm: Orm): Promise<ContactRecord | null> {
+export async function nextPendingCard(
+	orm: Orm,
+): Promise<{ id: string; changedAt: number } | null> {
 	const [card] = await orm
-		.select()
+		// A number, unlike a date, lets the query cache see that the card is still the same.
+		.select({ id: contacts.id, changedAt: sql<number>`${contacts.updatedAt}` })
 		.from(contacts)
 		.where(eq(contacts.extraction, "pending"))
 		.orderBy(desc(contacts.createdAt))

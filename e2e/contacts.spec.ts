@@ -1,3 +1,4 @@
+import { ERROR_STATUS } from "@/contract/errors";
 import { readCsv, readWithVcf } from "@/test/support/contact-readers";
 import { expect, test } from "./support/test";
 
@@ -155,4 +156,27 @@ test("acceptance 6: two contacts export as CSV, and a selection, a search and a 
 	await phone.button("More").click();
 	await phone.button("Export contacts").click();
 	expect(await sharedNames()).toEqual(["ليلى الحداد"]);
+});
+
+test("a card that the server cannot take yet says why, offers Retry, and is read later", async ({
+	phone,
+	page,
+}) => {
+	await phone.start();
+	phone.expectFailedRequests();
+	await page.route("**/ai/card*", (route) =>
+		route.fulfill({
+			status: ERROR_STATUS.busy,
+			headers: { "Access-Control-Allow-Origin": "*" },
+			json: { error: { code: "busy", message: "" } },
+		}),
+	);
+	await photographCard(phone);
+	await phone.button("Allow").click();
+	await expect(phone.text("The server is busy")).toBeVisible();
+	const retried = page.waitForRequest("**/ai/card*");
+	await phone.button("Retry").click();
+	await retried;
+	await page.unrouteAll({ behavior: "wait" });
+	await expect(phone.field("Name")).toHaveValue("Amara Okafor");
 });

@@ -1,4 +1,5 @@
 import type { StoreApi } from "zustand";
+import { useCardQueue } from "./card-queue";
 import { useOverlays } from "./overlays";
 import { useShownScan } from "./shown-scan";
 
@@ -8,6 +9,7 @@ function reset<State>(store: StoreApi<State>): void {
 
 /** Empties every in-memory store that can hold an account's content. */
 export function resetAccountStores(): void {
+	reset(useCardQueue);
 	reset(useOverlays);
 	reset(useShownScan);
 }

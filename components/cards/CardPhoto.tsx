@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { Notice } from "@/components/ui/Notice";
+import { ProblemNotice } from "@/components/ui/ProblemNotice";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { colors, tw } from "@/constants/theme";
@@ -13,6 +14,7 @@ import { useAction } from "@/hooks/useAction";
 import { useAiConsent } from "@/hooks/useAiConsent";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLibrary } from "@/hooks/useLibrary";
+import { retryCardsNow, useCardQueue } from "@/stores/card-queue";
 import { usePreference } from "@/stores/session";
 
 function ReadingStatus({ contact }: { contact: ContactRecord }): ReactNode {
@@ -20,6 +22,7 @@ function ReadingStatus({ contact }: { contact: ContactRecord }): ReactNode {
 	const { db } = useLibrary();
 	const isOnline = useIsOnline();
 	const isAllowed = usePreference("aiConsent");
+	const delay = useCardQueue((queue) => queue.error);
 	const askForConsent = useAiConsent();
 	const read = useAction(async () => {
 		if (await askForConsent())
@@ -30,6 +33,7 @@ function ReadingStatus({ contact }: { contact: ContactRecord }): ReactNode {
 
 	if (contact.extraction === "pending" && isAllowed) {
 		if (!isOnline) return <Notice tone="info" message={t("cards.offline")} />;
+		if (delay) return <ProblemNotice error={delay} onRetry={retryCardsNow} />;
 		return (
 			<View role="status" style={tw`flex-row items-center gap-3`}>
 				<ActivityIndicator aria-hidden color={colors.link} />

@@ -5,6 +5,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useLibrary, useLibraryQuery } from "@/hooks/useLibrary";
 import { useServices } from "@/hooks/useServices";
+import { useCardQueue } from "@/stores/card-queue";
 import { usePreference } from "@/stores/session";
 
 const FIRST_WAIT_MS = 3000;
@@ -18,18 +19,22 @@ export function CardQueue(): ReactNode {
 	const isAllowed = usePreference("aiConsent");
 	const canRead = useIsOnline() && isAllowed;
 	const card = useLibraryQuery(["pending card"], nextPendingCard).data;
+	const retries = useCardQueue((queue) => queue.retries);
 
+	// biome-ignore lint/correctness/useExhaustiveDependencies: a tap on Retry cuts the wait short
 	useEffect(() => {
 		if (!card || !canRead) return;
 		let isWanted = true;
 		let timer: ReturnType<typeof setTimeout>;
 		const attempt = (waitMs: number): void => {
-			readCard(services, library, card.id, language).catch(() => {
-				if (isWanted)
-					timer = setTimeout(
-						() => attempt(Math.min(waitMs * 2, LONGEST_WAIT_MS)),
-						waitMs,
-					);
+			useCardQueue.setState({ error: null });
+			readCard(services, library, card.id, language).catch((error) => {
+				if (!isWanted) return;
+				useCardQueue.setState({ error });
+				timer = setTimeout(
+					() => attempt(Math.min(waitMs * 2, LONGEST_WAIT_MS)),
+					waitMs,
+				);
 			});
 		};
 		attempt(FIRST_WAIT_MS);
@@ -37,7 +42,7 @@ export function CardQueue(): ReactNode {
 			isWanted = false;
 			clearTimeout(timer);
 		};
-	}, [services, library, language, card, canRead]);
+	}, [services, library, language, card, canRead, retries]);
 
 	return null;
 }

@@ -33,7 +33,12 @@ export const browserStorage: Pick<Services, "files" | "sqlite" | "keychain"> = {
 			return {
 				...connection,
 				async query(sql, params) {
-					if (/^(insert|update)/i.test(sql) && switchboard.read().diskFull)
+					// Blanking a value takes no room.
+					const takesRoom =
+						/^insert/i.test(sql) ||
+						(/^update/i.test(sql) &&
+							!/^update "chat_messages" set "text"/.test(sql));
+					if (takesRoom && switchboard.read().diskFull)
 						throw new Error("database or disk is full");
 					return connection.query(sql, params);
 				},
