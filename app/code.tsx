@@ -17,6 +17,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { TextButton } from "@/components/ui/TextButton";
 import type { ScreenProps } from "@/config/routes";
+import { tw } from "@/constants/theme";
 import { previewCode } from "@/core/content/preview";
 import { scanTitle } from "@/core/content/title";
 import type { CodeRecord } from "@/db/schema";
@@ -72,7 +73,7 @@ export function CodeScreen({
 					end={
 						<TextButton
 							label={t("common.edit")}
-							style={{ marginEnd: 4 }}
+							style={tw`px-3`}
 							onPress={() => navigation.navigate("code_edit", { id })}
 						/>
 					}

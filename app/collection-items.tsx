@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NoItemsYet, NoMatches } from "@/components/library/EmptyList";
-import { ItemList } from "@/components/library/ItemList";
+import { FilteredItems } from "@/components/library/FilteredItems";
 import { SearchBox } from "@/components/library/SearchBox";
 import { SegmentBar } from "@/components/library/SegmentBar";
 import { Button } from "@/components/ui/Button";
@@ -14,7 +14,6 @@ import { ITEM_KINDS, type ItemKind } from "@/contract/items";
 import { itemIdsIn } from "@/db/collections";
 import { useSetMembership } from "@/hooks/useCollections";
 import { useLibraryQuery } from "@/hooks/useLibrary";
-import { useItemList } from "@/hooks/usePagedList";
 
 /** Ticks items of any kind into and out of a collection. */
 export function CollectionItemsScreen({
@@ -25,7 +24,6 @@ export function CollectionItemsScreen({
 	const { t } = useTranslation();
 	const [kind, setKind] = useState<ItemKind>("scan");
 	const [search, setSearch] = useState("");
-	const list = useItemList(kind, { search });
 	const members = useLibraryQuery(
 		["items in", collectionId],
 		async (orm) => new Set(await itemIdsIn(orm, collectionId)),
@@ -46,9 +44,10 @@ export function CollectionItemsScreen({
 				value={kind}
 				onChange={setKind}
 			/>
-			<ItemList
+			<FilteredItems
 				key={kind}
-				list={list}
+				kind={kind}
+				filter={{ search }}
 				empty={
 					search.trim() ? (
 						<NoMatches onClear={() => setSearch("")} />

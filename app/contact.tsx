@@ -16,6 +16,7 @@ import { Loading } from "@/components/ui/Loading";
 import { Screen } from "@/components/ui/Screen";
 import { TextButton } from "@/components/ui/TextButton";
 import type { ScreenProps } from "@/config/routes";
+import { tw } from "@/constants/theme";
 import { contactLabel } from "@/core/contacts/fields";
 import { deleteItem } from "@/flows/delete-item";
 import { useAction } from "@/hooks/useAction";
@@ -55,7 +56,7 @@ export function ContactScreen({
 					end={
 						<TextButton
 							label={t("common.edit")}
-							style={{ marginEnd: 4 }}
+							style={tw`px-3`}
 							onPress={() => navigation.navigate("contact_edit", { id })}
 						/>
 					}

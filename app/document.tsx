@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
-import Share from "lucide-react-native/icons/share";
+import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -73,7 +73,7 @@ function DocumentDetail({ record }: { record: DocumentRecord }): ReactNode {
 			}
 			footer={
 				<Button
-					icon={Share}
+					icon={Share2}
 					label={t("documents.share_pdf")}
 					busy={share.isRunning}
 					onPress={share.run}

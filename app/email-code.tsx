@@ -17,6 +17,7 @@ import { useAction } from "@/hooks/useAction";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useServices } from "@/hooks/useServices";
 import { showToast } from "@/stores/overlays";
+import { isolate } from "@/utils/bidi";
 
 const formSchema = z.object({ code: emailCodeSchema });
 
@@ -47,7 +48,9 @@ export function EmailCodeScreen({
 
 	return (
 		<Screen header={<Header title={t("sign_in.code_title")} />}>
-			<Text color="muted">{t("sign_in.code_intro", { email })}</Text>
+			<Text color="muted">
+				{t("sign_in.code_intro", { email: isolate(email) })}
+			</Text>
 			<form.Field name="code">
 				{(field) => (
 					<FormField

@@ -5,35 +5,22 @@ import { View } from "react-native";
 import { CollectionList } from "@/components/collections/CollectionList";
 import { ContactList } from "@/components/contacts/ContactList";
 import { NoItemsYet, NoMatches } from "@/components/library/EmptyList";
+import { FilteredItems } from "@/components/library/FilteredItems";
 import {
 	FilterSheet,
 	NO_FILTERS,
 	toItemFilter,
 } from "@/components/library/FilterSheet";
-import { ItemList } from "@/components/library/ItemList";
 import { SearchBox } from "@/components/library/SearchBox";
 import { type Segment, SegmentBar } from "@/components/library/SegmentBar";
 import { TabHeader } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { tw } from "@/constants/theme";
-import { ITEM_KINDS, type ItemKind } from "@/contract/items";
+import { ITEM_KINDS } from "@/contract/items";
 import type { ItemFilter } from "@/db/items";
-import { useItemList } from "@/hooks/usePagedList";
 
 const SEGMENTS: Segment[] = [...ITEM_KINDS, "collection"];
-
-function FilteredItems({
-	kind,
-	filter,
-	empty,
-}: {
-	kind: ItemKind;
-	filter: ItemFilter;
-	empty: ReactNode;
-}): ReactNode {
-	return <ItemList list={useItemList(kind, filter)} empty={empty} />;
-}
 
 export function LibraryScreen(): ReactNode {
 	const { t } = useTranslation();

@@ -56,7 +56,7 @@ export function PaywallScreen({
 					/>
 				)}
 				<LegalLinks />
-				<View style={tw`flex-row flex-wrap justify-between gap-x-4`}>
+				<View style={tw`flex-row flex-wrap justify-around gap-x-4`}>
 					<TextButton
 						label={t("paywall.restore")}
 						disabled={restore.isRunning}

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { TextButton } from "@/components/ui/TextButton";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { tw } from "@/constants/theme";
 
 const EXAMPLES = ["trade", "recent", "count"] as const;
@@ -31,13 +32,16 @@ export function EmptyThread({ canAsk, onAsk }: EmptyThreadProps): ReactNode {
 			<View style={tw`items-center gap-2 px-6`}>
 				{EXAMPLES.map((name) => t(`assistant.examples.${name}`)).map(
 					(example) => (
-						<TextButton
+						<Touchable
 							key={example}
-							label={example}
 							disabled={!canAsk}
 							onPress={() => onAsk(example)}
-							style={tw`max-w-full rounded-3xl border border-border bg-card px-4 py-2`}
-						/>
+							style={tw`min-h-11 max-w-full justify-center rounded-3xl border border-border bg-card px-4 py-2`}
+						>
+							<Text variant="label" color="link" style={tw`text-center`}>
+								{example}
+							</Text>
+						</Touchable>
 					),
 				)}
 			</View>

@@ -54,30 +54,41 @@ export function CardMode(): ReactNode {
 	});
 
 	return (
-		<ModeLayout
-			hint={t("cards.hint")}
-			controls={
-				<ShutterRow
-					busy={capture.isRunning}
-					onShutter={() => capture.run("camera")}
-					onFromPhoto={() => capture.run("photo")}
-					end={
-						<IconButton
-							icon={Pencil}
-							variant="filled"
-							label={t("contacts.add")}
-							onPress={() => navigation.navigate("new_contact")}
-						/>
-					}
-				/>
-			}
-		>
-			<View
-				style={[
-					tw`w-full rounded-2xl border-2 border-white`,
-					{ aspectRatio: 1.65 },
-				]}
+		<>
+			{/* In the middle of the preview, and so of the photo, which is the part that a contact shows. */}
+			{!camera.obstacle && (
+				<View
+					style={[
+						tw`absolute inset-0 justify-center px-6`,
+						{ pointerEvents: "none" },
+					]}
+				>
+					<View
+						style={[
+							tw`w-full rounded-2xl border-2 border-white`,
+							{ aspectRatio: 1.65 },
+						]}
+					/>
+				</View>
+			)}
+			<ModeLayout
+				hint={t("cards.hint")}
+				controls={
+					<ShutterRow
+						busy={capture.isRunning}
+						onShutter={() => capture.run("camera")}
+						onFromPhoto={() => capture.run("photo")}
+						end={
+							<IconButton
+								icon={Pencil}
+								variant="filled"
+								label={t("contacts.add")}
+								onPress={() => navigation.navigate("new_contact")}
+							/>
+						}
+					/>
+				}
 			/>
-		</ModeLayout>
+		</>
 	);
 }

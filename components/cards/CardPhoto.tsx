@@ -75,7 +75,7 @@ export function CardPhoto({ contact }: { contact: ContactRecord }): ReactNode {
 			>
 				<Image
 					source={files.uri(contact.cardImagePath)}
-					alt=""
+					accessibilityLabel=""
 					cachePolicy="none"
 					contentFit={showsWhole ? "contain" : "cover"}
 					style={[

@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -74,9 +75,11 @@ export function ContactList({
 				</View>
 			) : (
 				<View style={TOOLBAR}>
-					<TextButton
+					<IconButton
+						icon={UserPlus}
+						color="link"
 						label={t("contacts.add")}
-						style={{ marginEnd: "auto" }}
+						style={[tw`size-11`, { marginEnd: "auto" }]}
 						onPress={() => navigation.navigate("new_contact")}
 					/>
 					{list.items?.length ? (

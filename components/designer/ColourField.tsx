@@ -60,6 +60,7 @@ export function ColourField({
 				}
 			/>
 			<Sheet
+				undimmed
 				open={pickingFrom !== undefined}
 				onClose={closePicker}
 				title={t(`designer.${name}`)}

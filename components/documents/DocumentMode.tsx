@@ -1,12 +1,12 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import Layers from "lucide-react-native/icons/layers";
+import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ModeLayout } from "@/components/scan/ModeLayout";
 import { ShutterRow } from "@/components/scan/ShutterRow";
-import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import type { TabRoutes } from "@/config/routes";
 import { tw } from "@/constants/theme";
@@ -17,6 +17,7 @@ import { useLiveOutline } from "@/hooks/useLiveOutline";
 import { usePageCapture } from "@/hooks/usePageCapture";
 import { showToast } from "@/stores/overlays";
 import { setPreference, usePreference } from "@/stores/session";
+import { DoneButton } from "./DoneButton";
 import { LastPage } from "./LastPage";
 import { LiveOutline } from "./LiveOutline";
 
@@ -110,18 +111,22 @@ export function DocumentMode(): ReactNode {
 						onShutter={shoot}
 						onFromPhoto={capture.pickPhotos}
 						end={
-							pages.length > 0 && (
-								<Button
-									label={
-										retake
-											? t("common.cancel")
-											: t("documents.done", { number: pages.length })
-									}
-									variant={retake ? "secondary" : "primary"}
+							retake ? (
+								<IconButton
+									icon={X}
+									variant="filled"
+									label={t("common.cancel")}
 									disabled={capture.isBusy}
-									style={tw`max-w-full px-3`}
 									onPress={showPages}
 								/>
+							) : (
+								pages.length > 0 && (
+									<DoneButton
+										pageCount={pages.length}
+										disabled={capture.isBusy}
+										onPress={showPages}
+									/>
+								)
 							)
 						}
 					/>

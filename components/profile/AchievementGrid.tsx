@@ -34,6 +34,7 @@ export function AchievementGrid({
 				return (
 					<View
 						accessible
+						tabIndex={0}
 						key={key}
 						style={tw`min-w-25 grow basis-1/4 items-center gap-2 rounded-2xl bg-card px-2 py-4`}
 					>

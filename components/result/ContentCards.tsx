@@ -51,7 +51,7 @@ export function ContentCards({
 				<Text
 					selectable
 					variant={details.length > 0 ? "note" : "body"}
-					style={{ writingDirection: "auto" }}
+					style={[tw`max-w-full self-start`, { writingDirection: "auto" }]}
 				>
 					{revealInText(isMasked ? maskSecrets(raw) : raw)}
 				</Text>

@@ -6,7 +6,11 @@ import { fonts, tw } from "@/constants/theme";
 import { inReadingOrder } from "@/core/links/hidden-characters";
 import type { LinkFields } from "@/core/links/web-link";
 
-const LEFT_TO_RIGHT: TextStyle = { writingDirection: "ltr" };
+const LEFT_TO_RIGHT: TextStyle = {
+	writingDirection: "ltr",
+	alignSelf: "flex-start",
+	maxWidth: "100%",
+};
 const LONGEST_LARGE_HOST = 22;
 
 /** The site that a link opens, above the whole link with its host marked. */

@@ -46,7 +46,7 @@ export function Button({
 			{busy ? (
 				<ActivityIndicator aria-hidden color={colors[ink]} />
 			) : (
-				Icon && <Icon size={20} color={colors[ink]} />
+				Icon && <Icon size={20} color={colors[ink]} style={tw`shrink-0`} />
 			)}
 			<Text color={ink} variant="strong" style={tw`shrink text-center`}>
 				{label}

@@ -8,6 +8,7 @@ import { tw } from "@/constants/theme";
 import { useIsRightToLeft } from "@/hooks/useLanguage";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { UserText } from "./UserText";
 
 interface HeaderProps {
 	title: string;
@@ -35,14 +36,14 @@ export function Header({
 	return (
 		<View style={tw`min-h-16 flex-row items-center gap-2 px-3`}>
 			<View style={tw`min-w-12 flex-row`}>{start ?? <BackButton />}</View>
-			<Text
+			<UserText
 				role="heading"
 				variant="heading"
 				numberOfLines={2}
 				style={tw`flex-1 text-center`}
 			>
 				{title}
-			</Text>
+			</UserText>
 			<View style={tw`min-w-12 flex-row justify-end`}>{end}</View>
 		</View>
 	);

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { tw } from "@/constants/theme";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
-import { Text } from "./Text";
+import { UserText } from "./UserText";
 
 export const SHEET_HOST = "sheets";
 
@@ -28,22 +28,32 @@ interface SheetProps {
 	title: string;
 	/** Leaves the title to screen readers. */
 	hideTitle?: boolean;
+	/** Leaves the screen behind it in its true colours. */
+	undimmed?: boolean;
 	/** Drawn at the app's root, a moment late: keep a text field's state in a child. */
 	children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+function Backdrop({
+	opacity = 0.6,
+	...props
+}: BottomSheetBackdropProps & { opacity?: number }): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<BottomSheetBackdrop
 			{...props}
 			appearsOnIndex={0}
 			disappearsOnIndex={-1}
-			opacity={0.6}
+			opacity={opacity}
 			accessibilityLabel={t("common.close")}
 			accessibilityHint=" "
 		/>
 	);
+}
+
+function ClearBackdrop(props: BottomSheetBackdropProps): ReactNode {
+	// iOS sends no taps to a view that is wholly transparent.
+	return <Backdrop {...props} opacity={0.02} />;
 }
 
 // The library's own background and handle carry English labels for screen readers.
@@ -79,6 +89,7 @@ function SheetPanel({
 	onClose,
 	title,
 	hideTitle,
+	undimmed,
 	children,
 }: SheetProps): ReactNode {
 	const sheet = useRef<BottomSheet>(null);
@@ -108,7 +119,7 @@ function SheetPanel({
 				accessibilityRole={null}
 				accessibilityLabel={null}
 				animationConfigs={SLIDE}
-				backdropComponent={Backdrop}
+				backdropComponent={undimmed ? ClearBackdrop : Backdrop}
 				backgroundComponent={Background}
 				handleComponent={Handle}
 				enablePanDownToClose
@@ -121,9 +132,9 @@ function SheetPanel({
 				<BottomSheetScrollView keyboardShouldPersistTaps="handled">
 					<View style={[tw`gap-3 px-6`, { paddingBottom: insets.bottom + 16 }]}>
 						{!hideTitle && (
-							<Text role="heading" variant="heading">
+							<UserText role="heading" variant="heading">
 								{title}
-							</Text>
+							</UserText>
 						)}
 						{children}
 					</View>

@@ -4,7 +4,7 @@ import type { DrawSample } from ".";
 export function drawCard(name: string): string {
 	return `<svg xmlns="http://www.w3.org/2000/svg" width="1170" height="2080">
 		<rect width="1170" height="2080" fill="#4a3826"/>
-		<g transform="translate(165 660) rotate(-2)" font-family="Noto Sans, Arial, sans-serif" fill="#0f172a">
+		<g transform="translate(156 805) rotate(-2)" font-family="Noto Sans, Arial, sans-serif" fill="#0f172a">
 			<rect width="840" height="500" rx="16" fill="#f1f5f9"/>
 			<text x="56" y="100" font-size="56" font-weight="bold">${name}</text>
 			<text x="56" y="152" font-size="32">Risk Manager</text>

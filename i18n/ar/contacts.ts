@@ -4,7 +4,7 @@ export const contacts: Section<"contacts"> = {
 	title: "جهة اتصال",
 	new_title: "جهة اتصال جديدة",
 	edit_title: "تعديل جهة الاتصال",
-	add: "إضافة يدويًا",
+	add: "إضافة يدوية",
 	fields: {
 		name: "الاسم",
 		company: "الشركة",

@@ -60,7 +60,7 @@ export const documents: Section<"documents"> = {
 	used: "{{number, number}} من {{limit, number}} صفحة",
 	drag_hint: "اضغط مطولًا على صفحة لنقلها",
 	page: "الصفحة {{number, number}}",
-	page_to_check: "الصفحة {{number, number}}، تحقق من الزوايا",
+	page_to_check: "الصفحة {{number, number}}، تحقّق من الزوايا",
 	page_of: "الصفحة {{number, number}} من {{total, number}}",
 	check: "تحقّق",
 	add_page: "إضافة صفحة",

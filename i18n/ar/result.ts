@@ -47,7 +47,7 @@ export const result: Section<"result"> = {
 	details: {
 		network: "الشبكة",
 		password: "كلمة المرور",
-		security: "الحماية",
+		security: "الأمان",
 		hidden: "شبكة مخفية",
 		identity: "اسم المستخدم",
 		name: "الاسم",

@@ -36,7 +36,7 @@ export const contacts: Section<"contacts"> = {
 	delete_message:
 		"Das Kartenfoto wird mitgelöscht. Eine Kopie im Adressbuch bleibt erhalten.",
 	select: "Auswählen",
-	select_all: "Alle auswählen",
+	select_all: "Alle",
 	selected_one: "{{count, number}} ausgewählt",
 	selected_other: "{{count, number}} ausgewählt",
 	export: "Exportieren",

@@ -59,7 +59,7 @@ export const documents: Section<"documents"> = {
 	used: "{{number, number}} von {{limit, number}} Seiten",
 	drag_hint: "Zum Verschieben gedrückt halten",
 	page: "Seite {{number, number}}",
-	page_to_check: "Seite {{number, number}}, Ecken prüfen",
+	page_to_check: "Seite {{number, number}} prüfen: Ecken unsicher",
 	page_of: "Seite {{number, number}} von {{total, number}}",
 	check: "Prüfen",
 	add_page: "Neue Seite",

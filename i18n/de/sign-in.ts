@@ -2,8 +2,7 @@ import type { Section } from "../translated";
 
 export const signIn: Section<"sign_in"> = {
 	choose_language: "Wähle deine Sprache",
-	tagline:
-		"Codes, Karten und Papier.\nErst ansehen, dann auf dem Handy behalten.",
+	tagline: "Codes, Karten und Papier.\nErst sehen, dann speichern.",
 	with_apple: "Mit Apple fortfahren",
 	with_google: "Mit Google fortfahren",
 	with_email: "Mit E-Mail fortfahren",

@@ -36,7 +36,7 @@ export const contacts: Section<"contacts"> = {
 	delete_message:
 		"También se elimina la foto de la tarjeta. La copia de tu agenda se conserva.",
 	select: "Seleccionar",
-	select_all: "Seleccionar todo",
+	select_all: "Todos",
 	selected_one: "{{count, number}} seleccionado",
 	selected_many: "{{count, number}} seleccionados",
 	selected_other: "{{count, number}} seleccionados",

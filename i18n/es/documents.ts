@@ -59,7 +59,7 @@ export const documents: Section<"documents"> = {
 	used: "{{number, number}} de {{limit, number}} páginas",
 	drag_hint: "Mantén pulsada una página para moverla",
 	page: "Página {{number, number}}",
-	page_to_check: "Página {{number, number}}, revisa las esquinas",
+	page_to_check: "Página {{number, number}}, revisar las esquinas",
 	page_of: "Página {{number, number}} de {{total, number}}",
 	check: "Revisar",
 	add_page: "Añadir página",

@@ -36,7 +36,7 @@ export const contacts: Section<"contacts"> = {
 	delete_message:
 		"La photo de sa carte sera aussi supprimée. La copie dans votre répertoire est conservée.",
 	select: "Sélectionner",
-	select_all: "Tout sélectionner",
+	select_all: "Tous",
 	selected_one: "{{count, number}} sélectionné",
 	selected_many: "{{count, number}} sélectionnés",
 	selected_other: "{{count, number}} sélectionnés",

@@ -58,7 +58,7 @@ export const documents: Section<"documents"> = {
 	used: "Pages\u00a0: {{number, number}} sur {{limit, number}}",
 	drag_hint: "Maintenez une page pour la déplacer",
 	page: "Page {{number, number}}",
-	page_to_check: "Page {{number, number}}, vérifiez les coins",
+	page_to_check: "Page {{number, number}} à vérifier\u00a0: coins incertains",
 	page_of: "Page {{number, number}} sur {{total, number}}",
 	check: "À vérifier",
 	add_page: "Ajouter une page",

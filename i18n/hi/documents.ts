@@ -55,7 +55,7 @@ export const documents: Section<"documents"> = {
 	used: "{{limit, number}} में से {{number, number}} पेज",
 	drag_hint: "खिसकाने के लिए पेज दबाए रखें",
 	page: "पेज {{number, number}}",
-	page_to_check: "पेज {{number, number}}, कोने जाँचें",
+	page_to_check: "पेज {{number, number}} जाँचें: कोने साफ़ नहीं हैं",
 	page_of: "पेज {{number, number}}/{{total, number}}",
 	check: "जाँचें",
 	add_page: "पेज जोड़ें",

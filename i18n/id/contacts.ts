@@ -36,7 +36,7 @@ export const contacts: Section<"contacts"> = {
 	delete_message:
 		"Foto kartunya ikut terhapus. Salinan di kontak ponsel tetap ada.",
 	select: "Pilih",
-	select_all: "Pilih semua",
+	select_all: "Semua",
 	selected_other: "{{count, number}} dipilih",
 	export: "Ekspor",
 	export_contacts: "Ekspor kontak",

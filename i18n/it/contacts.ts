@@ -36,7 +36,7 @@ export const contacts: Section<"contacts"> = {
 	delete_message:
 		"Verrà eliminata anche la foto del biglietto. La copia in rubrica resta.",
 	select: "Seleziona",
-	select_all: "Seleziona tutto",
+	select_all: "Tutti",
 	selected_one: "{{count, number}} selezionato",
 	selected_many: "{{count, number}} selezionati",
 	selected_other: "{{count, number}} selezionati",

@@ -36,7 +36,7 @@ export const contacts: Section<"contacts"> = {
 	delete_message:
 		"名刺の写真も削除されます。端末の連絡先にあるコピーは残ります。",
 	select: "選択",
-	select_all: "すべて選択",
+	select_all: "すべて",
 	selected_other: "{{count, number}}件を選択中",
 	export: "書き出す",
 	export_contacts: "連絡先を書き出す",

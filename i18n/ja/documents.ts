@@ -56,7 +56,7 @@ export const documents: Section<"documents"> = {
 	used: "{{number, number}}／{{limit, number}}ページ",
 	drag_hint: "長押しでページを移動",
 	page: "{{number, number}}ページ目",
-	page_to_check: "{{number, number}}ページ目、四隅を確認してください",
+	page_to_check: "ページ {{number, number}} 要確認：四隅が不明確です",
 	page_of: "{{number, number}}／{{total, number}}ページ",
 	check: "要確認",
 	add_page: "ページを追加",

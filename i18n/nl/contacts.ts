@@ -36,7 +36,7 @@ export const contacts: Section<"contacts"> = {
 	delete_message:
 		"De foto van het kaartje verdwijnt ook. Een kopie in je adresboek blijft staan.",
 	select: "Selecteren",
-	select_all: "Alles selecteren",
+	select_all: "Alle",
 	selected_one: "{{count, number}} geselecteerd",
 	selected_other: "{{count, number}} geselecteerd",
 	export: "Exporteren",

@@ -57,7 +57,7 @@ export const documents: Section<"documents"> = {
 	used: "{{number, number}} van {{limit, number}} pagina’s",
 	drag_hint: "Houd een pagina vast om te verplaatsen",
 	page: "Pagina {{number, number}}",
-	page_to_check: "Pagina {{number, number}}, controleer de hoeken",
+	page_to_check: "Pagina {{number, number}} nakijken: hoeken onzeker",
 	page_of: "Pagina {{number, number}} van {{total, number}}",
 	check: "Nakijken",
 	add_page: "Nieuwe pagina",

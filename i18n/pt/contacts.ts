@@ -36,7 +36,7 @@ export const contacts: Section<"contacts"> = {
 	delete_message:
 		"A foto do cartão também será excluída. A cópia na agenda do celular permanece.",
 	select: "Selecionar",
-	select_all: "Selecionar tudo",
+	select_all: "Todos",
 	selected_one: "Selecionados: {{count, number}}",
 	selected_many: "Selecionados: {{count, number}}",
 	selected_other: "Selecionados: {{count, number}}",

@@ -59,7 +59,7 @@ export const documents: Section<"documents"> = {
 	used: "{{number, number}} de {{limit, number}} páginas",
 	drag_hint: "Segure uma página para movê-la",
 	page: "Página {{number, number}}",
-	page_to_check: "Página {{number, number}}, confira os cantos",
+	page_to_check: "Página {{number, number}}, conferir os cantos",
 	page_of: "Página {{number, number}} de {{total, number}}",
 	check: "Conferir",
 	add_page: "Adicionar página",

@@ -35,7 +35,7 @@ export const contacts: Section<"contacts"> = {
 	delete_title: "Bu kişi silinsin mi?",
 	delete_message: "Kartvizit fotoğrafı da silinir. Rehberinizdeki kopya kalır.",
 	select: "Seç",
-	select_all: "Tümünü seç",
+	select_all: "Tümü",
 	selected_one: "{{count, number}} seçildi",
 	selected_other: "{{count, number}} seçildi",
 	export: "Dışa aktar",

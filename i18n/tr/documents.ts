@@ -57,7 +57,7 @@ export const documents: Section<"documents"> = {
 	used: "{{number, number}} / {{limit, number}} sayfa",
 	drag_hint: "Taşımak için sayfaya basılı tutun",
 	page: "Sayfa {{number, number}}",
-	page_to_check: "Sayfa {{number, number}}, köşeleri kontrol edin",
+	page_to_check: "Sayfa {{number, number}}, kontrol et: köşeler belirsiz",
 	page_of: "Sayfa {{number, number}} / {{total, number}}",
 	check: "Kontrol et",
 	add_page: "Sayfa ekle",

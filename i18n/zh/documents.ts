@@ -54,7 +54,7 @@ export const documents: Section<"documents"> = {
 	used: "{{number, number}}/{{limit, number}} 页",
 	drag_hint: "长按页面可移动",
 	page: "第 {{number, number}} 页",
-	page_to_check: "第 {{number, number}} 页，请检查四角",
+	page_to_check: "页面 {{number, number}} 待检查：四角不确定",
 	page_of: "第 {{number, number}} 页，共 {{total, number}} 页",
 	check: "待检查",
 	add_page: "添加页面",
