@@ -20,6 +20,7 @@ describe("finding the page", () => {
 		["on a dark desk", {}],
 		["turned by 40°", { degrees: 40, scale: 0.8 }],
 		["on a desk that differs only in tint", { desk: "#f8f4e6" }],
+		["on a pale pink desk", { desk: "#fcebf4" }],
 		["under a shadow", { above: SHADOW }],
 		[
 			"under a thumb",
@@ -42,6 +43,16 @@ describe("finding the page", () => {
 		expect(
 			overlap(darkroom.findPage(await photograph(svg)).corners, corners),
 		).toBeGreaterThan(0.98);
+	});
+
+	test("the corners of a sheet with curled sides are its own", async () => {
+		const sheet =
+			'<path d="M150 300H750Q710 750 750 1200H150Q190 750 150 300" fill="#f2f2f4"/>';
+		const { corners } = darkroom.findPage(
+			await photograph(drawDesk("#7a5a3c", sheet)),
+		);
+		for (const [index, x] of [150, 750, 750, 150].entries())
+			expect(Math.abs(corners[index].x * 900 - x)).toBeLessThan(6);
 	});
 
 	test.each([

@@ -6,22 +6,29 @@ export type Channels = Size & {
 	brightness: Int16Array;
 	/** Light and dark, with the print. */
 	unerased: Int16Array;
-	/** Blue against yellow: white paper on a pale desk differs mostly in this. */
+	/** Blue against a warm hue: white paper on a pale desk differs mostly in this. */
 	tint: Int16Array;
 };
 
 /** Tint varies far less than brightness, so it is amplified to compete. */
 const TINT_GAIN = 2;
 
-export function splitChannels({ data, width, height }: Pixels): Channels {
+/** What blue is set against, as the share of red in a mix with green. */
+export const WARM_HUES = { yellow: 0.5, red: 1 };
+
+export function splitChannels(
+	{ data, width, height }: Pixels,
+	warmHue: number,
+): Channels {
 	const count = width * height;
 	const brightness = new Int16Array(count);
 	const tint = new Int16Array(count);
 	for (let pixel = 0, byte = 0; pixel < count; pixel++, byte += 4) {
-		const yellow = data[byte] + data[byte + 1];
+		const red = data[byte];
+		const green = data[byte + 1];
 		const blue = data[byte + 2];
-		brightness[pixel] = (yellow + blue) / 3;
-		tint[pixel] = (blue - yellow / 2) * TINT_GAIN;
+		brightness[pixel] = (red + green + blue) / 3;
+		tint[pixel] = (blue - green + (green - red) * warmHue) * TINT_GAIN;
 	}
 	return {
 		width,
@@ -47,8 +54,8 @@ function lightest(values: Int16Array, step: number): Int16Array {
 	for (let i = step, end = values.length - step; i < end; i++) {
 		const before = values[i - step];
 		const after = values[i + step];
-		if (before > result[i]) result[i] = before;
-		if (after > result[i]) result[i] = after;
+		const neighbour = before > after ? before : after;
+		if (neighbour > values[i]) result[i] = neighbour;
 	}
 	return result;
 }
@@ -58,8 +65,8 @@ function darkest(values: Int16Array, step: number): Int16Array {
 	for (let i = step, end = values.length - step; i < end; i++) {
 		const before = values[i - step];
 		const after = values[i + step];
-		if (before < result[i]) result[i] = before;
-		if (after < result[i]) result[i] = after;
+		const neighbour = before < after ? before : after;
+		if (neighbour < values[i]) result[i] = neighbour;
 	}
 	return result;
 }

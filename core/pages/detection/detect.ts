@@ -6,10 +6,10 @@ import {
 	toFractions,
 	toPixels,
 } from "@/core/pages/geometry";
-import { type Channels, splitChannels } from "./channels";
+import { type Channels, splitChannels, WARM_HUES } from "./channels";
 import { printInside, sideContrasts } from "./contrast";
 import { findEdges } from "./edges";
-import { findLines } from "./lines";
+import { continuingEdges, findLines } from "./lines";
 import { type Outline, proposeOutlines } from "./outlines";
 import { refineCorners } from "./refine";
 
@@ -23,20 +23,23 @@ export type FoundPage = {
 /** Gives the photo scaled down, with averaging, until its longer side is at most `side`. */
 export type ScaledPhoto = (side: number) => Pixels;
 
+const { yellow, red } = WARM_HUES;
+
 /**
  * At the first size print is a blur, and the page's sides are the longest lines left.
- * The others show borders that are too fine or too short for it, and keep more
- * lines, since clutter takes the best places. `enough` is the certainty that ends the search.
+ * The second search tells paper from a pink desk, and finds short sides among clutter.
+ * The third shows finer borders. `enough` is the certainty that ends the search.
  */
 export const SEARCHES = [
-	{ side: 160, lines: 40, enough: 0.75 },
-	{ side: 240, lines: 60, enough: 0.6 },
-	{ side: 320, lines: 80, enough: 0 },
+	{ side: 160, hue: yellow, specks: true, lines: 40, enough: 0.75 },
+	{ side: 160, hue: red, specks: false, lines: 60, enough: 0.65 },
+	{ side: 240, hue: yellow, specks: true, lines: 60, enough: 0 },
 ];
 export const REFINE_SIDE = 640;
 
 const OUTLINES = 30;
-const LEAST_CERTAINTY = 0.35;
+/** Any two lines make an outline with the photo's borders, so such an outline needs more. */
+const LEAST_CERTAINTY = { closed: 0.28, open: 0.35 };
 const CONFIDENT = 0.55;
 
 /** The quick search, for the live outline. */
@@ -52,7 +55,7 @@ export function detectInShot(photo: ScaledPhoto): FoundPage | null {
 	let best: Verdict | null = null;
 	for (const effort of SEARCHES) {
 		const found = search(photo, effort);
-		if (found && found.rank > (best?.rank ?? 0)) best = found;
+		if (found && (!best || overrules(found, best))) best = found;
 		if (best && best.certainty >= effort.enough) break;
 	}
 	if (!best) return null;
@@ -67,16 +70,22 @@ export function detectInShot(photo: ScaledPhoto): FoundPage | null {
 	};
 }
 
+/** Ranks grow with the copy's size, which favours the closer look unless it is much less sure. */
+function overrules(later: Verdict, earlier: Verdict): boolean {
+	return later.rank > earlier.rank && later.certainty > 0.8 * earlier.certainty;
+}
+
 /** Looks for four lines, since a finger or a shadow breaks a contour. */
 function search(
 	photo: ScaledPhoto,
-	{ side, lines }: (typeof SEARCHES)[number],
+	{ side, hue, specks, lines }: (typeof SEARCHES)[number],
 ): Verdict | null {
-	const channels = splitChannels(photo(side));
-	const edges = findEdges(channels);
-	const [best] = proposeOutlines(edges, findLines(edges, lines), OUTLINES)
+	const channels = splitChannels(photo(side), hue);
+	const map = findEdges(channels);
+	const voters = specks ? map.edges : continuingEdges(map);
+	const [best] = proposeOutlines(map, findLines(map, voters, lines), OUTLINES)
 		.map((outline) => judge(channels, outline))
-		.filter(({ certainty }) => certainty >= LEAST_CERTAINTY)
+		.filter(({ certainty, shape }) => certainty >= LEAST_CERTAINTY[shape])
 		.sort((a, b) => b.rank - a.rank);
 	return best ?? null;
 }
@@ -94,6 +103,7 @@ type Verdict = {
 	rank: number;
 	/** From 0 to 1, whatever the size: how much the outline looks like paper. */
 	certainty: number;
+	shape: keyof typeof LEAST_CERTAINTY;
 };
 
 function judge(channels: Channels, outline: Outline): Verdict {
@@ -123,5 +133,10 @@ function judge(channels: Channels, outline: Outline): Verdict {
 		contrast *
 		(1 - OFF_CENTRE_COST * offCentre ** 2) *
 		(1 - BLANK_COST * blankness);
-	return { corners, rank: strength, certainty: strength / perimeter };
+	return {
+		corners,
+		rank: strength,
+		certainty: strength / perimeter,
+		shape: seen.length === 4 ? "closed" : "open",
+	};
 }

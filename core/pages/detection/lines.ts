@@ -1,4 +1,4 @@
-import { fitLine, type Line } from "@/core/pages/geometry";
+import { fitLine, type Line, type Size } from "@/core/pages/geometry";
 import type { Edge, EdgeMap } from "./edges";
 
 const ANGLES = 90;
@@ -16,12 +16,12 @@ const NORMALS = Array.from({ length: ANGLES }, (_, angle) => ({
 	y: Math.sin((angle * Math.PI) / ANGLES),
 }));
 
-/** The straight lines with the most edges on them, best first. */
-export function findLines(map: EdgeMap, limit: number): Line[] {
+/** The straight lines with the most voters on them, best first. */
+export function findLines(map: EdgeMap, voters: Edge[], limit: number): Line[] {
 	const lines: Line[] = [];
 	// Each edge serves one line, which keeps near copies of a strong line out.
 	const taken = new Set<Edge>();
-	for (const rough of vote(map).slice(0, limit * 3)) {
+	for (const rough of vote(voters, map).slice(0, limit * 3)) {
 		const own = unbroken(
 			edgesAlong(map, rough, 2).filter((edge) => !taken.has(edge)),
 		);
@@ -33,6 +33,23 @@ export function findLines(map: EdgeMap, limit: number): Line[] {
 		if (lines.push(fitLine(close)) === limit) break;
 	}
 	return lines;
+}
+
+/** The edges that go on in both directions. Without the specks, a short side wins a place among the lines. */
+export function continuingEdges({ edges, indexAt, width }: EdgeMap): Edge[] {
+	function goesOn({ x, y, acrossX, acrossY }: Edge, along: number): boolean {
+		for (let aside = -1; aside <= 1; aside++) {
+			const row = (y + acrossX * along + acrossY * aside) | 0;
+			const column = (x - acrossY * along + acrossX * aside) | 0;
+			const index = indexAt[row * width + column];
+			if (!(index >= 0)) continue;
+			const next = edges[index];
+			if (Math.abs(next.acrossX * acrossX + next.acrossY * acrossY) > ALIGNED)
+				return true;
+		}
+		return false;
+	}
+	return edges.filter((edge) => goesOn(edge, 2) && goesOn(edge, -2));
 }
 
 /** Keeps the edges that follow each other without a gap. A few strays far along a line would tilt its fit. */
@@ -53,7 +70,7 @@ function unbroken(edges: Edge[]): Edge[] {
  * The Hough transform. A table has a cell for each possible line, by angle and
  * offset. Each edge votes for the lines through it, and the peaks are returned.
  */
-function vote({ edges, width, height }: EdgeMap): Line[] {
+function vote(edges: Edge[], { width, height }: Size): Line[] {
 	const zero = Math.ceil(Math.hypot(width, height) / OFFSET_STEP) + 1;
 	const offsets = 2 * zero + 1;
 	const votes = new Float32Array(ANGLES * offsets);

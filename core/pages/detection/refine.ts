@@ -14,12 +14,18 @@ import {
 	type Quad,
 } from "@/core/pages/geometry";
 
-const STATIONS = 32;
+const STATIONS = 40;
+const END_STATIONS = 10;
 /** In pixels: points this close to a line agree with it. */
-const AGREEMENT = 1.5;
+const AGREEMENT = 1.2;
 const FAINTEST_STEP = 3;
 
 type BorderPoint = Point & { weight: number };
+/** Where the border was found at each station along a side, if at all. */
+type Stations = (BorderPoint | null)[];
+
+/** A side as it runs near each of its corners. On curled paper the two differ. */
+type Side = { start: Line; end: Line };
 
 /** Moves each side of a rough outline, by at most `reach` pixels, onto the page's true border. */
 export function refineCorners(photo: Pixels, rough: Quad, reach: number): Quad {
@@ -27,7 +33,7 @@ export function refineCorners(photo: Pixels, rough: Quad, reach: number): Quad {
 		refineSide(photo, corner, rough[(index + 1) % 4], reach),
 	);
 	const refined = mapQuad(rough, (corner, index) => {
-		const moved = crossing(sides[(index + 3) % 4], sides[index]);
+		const moved = crossing(sides[(index + 3) % 4].end, sides[index].start);
 		return distance(moved, corner) < 3 * reach ? moved : corner;
 	});
 	return isConvex(refined) ? refined : rough;
@@ -38,7 +44,7 @@ function refineSide(
 	from: Point,
 	to: Point,
 	reach: number,
-): Line {
+): Side {
 	const out = outward(from, to);
 	const points = Array.from({ length: STATIONS }, (_, station) =>
 		sharpestStep(
@@ -47,22 +53,45 @@ function refineSide(
 			out,
 			reach,
 		),
-	).filter((point) => point !== null);
+	);
+	const straight = largestRow(points);
+	const whole =
+		straight.length < STATIONS * 0.45
+			? lineThrough(from, to)
+			: fitLine(straight);
+	return {
+		start: followCurl(whole, points.slice(0, END_STATIONS)),
+		end: followCurl(whole, points.slice(-END_STATIONS)),
+	};
+}
 
-	// Some points land on a finger or on print. Keep the largest group that shares a line.
-	let agreeing: BorderPoint[] = [];
-	for (let first = 0; first < points.length; first += 2) {
+/** The line through one end of a side, where that end clearly leaves the rest. */
+function followCurl(whole: Line, end: Stations): Line {
+	const own = largestRow(end);
+	return own.length >= end.length * 0.8 &&
+		own.length > pointsOn(whole, end).length
+		? fitLine(own)
+		: whole;
+}
+
+/** Some points land on a finger or on print. This keeps the largest group that shares a line. */
+function largestRow(stations: Stations): BorderPoint[] {
+	const points = stations.filter((point) => point !== null);
+	let row: BorderPoint[] = [];
+	for (let first = 0; first < points.length - row.length; first += 2) {
 		for (let second = first + 5; second < points.length; second += 2) {
-			const line = lineThrough(points[first], points[second]);
-			const near = points.filter(
-				(point) => distanceToLine(line, point) < AGREEMENT,
-			);
-			if (near.length > agreeing.length) agreeing = near;
+			const near = pointsOn(lineThrough(points[first], points[second]), points);
+			if (near.length > row.length) row = near;
 		}
 	}
-	return agreeing.length < STATIONS * 0.45
-		? lineThrough(from, to)
-		: fitLine(agreeing);
+	return row;
+}
+
+function pointsOn(line: Line, stations: Stations): BorderPoint[] {
+	return stations.filter(
+		(point): point is BorderPoint =>
+			point !== null && distanceToLine(line, point) < AGREEMENT,
+	);
 }
 
 /** Walks across the border at one place, and returns where the colour changes most. */
