@@ -131,3 +131,50 @@ test("a draft from photos survives edits, a lapse and a full disk", async ({
 	const turned = await sharp((await readPdf(bytes))[1].pictures[0]).metadata();
 	expect([turned.width, turned.height]).toEqual([1600, 900]);
 });
+
+test("a relaunch at any step loses no page", async ({ phone, page }) => {
+	async function relaunchAndExpect(count) {
+		await page.reload();
+		await phone.button(/^Unsaved document/).click();
+		await expect(phone.text(RegExp(`^${count} of 50 pages`))).toBeVisible();
+	}
+	await phone.start();
+	await phone.choice("Document").click();
+	await page.getByLabel("Auto-capture").click();
+	await phone.showCamera("lease-page-1");
+	await phone.button("Take photo").click();
+	await phone.button("Done · 1").waitFor();
+	await phone.showCamera("empty-desk");
+	await phone.button("Take photo").click();
+	await phone.button("Rotate").click();
+	await phone.button("Keep").click();
+	await relaunchAndExpect(2);
+
+	await phone.showCamera("lease-page-1");
+	await phone.button("Page 1").click();
+	await phone.button("Retake").click();
+	await phone.showCamera("lease-page-1");
+	await phone.button("Take photo").click();
+	await relaunchAndExpect(2);
+
+	await phone.button("Page 1").click();
+	await phone.button("Delete").click();
+	await phone.text("1 of 50 pages").waitFor();
+	await phone.button("Undo").click();
+	await phone.text("2 of 50 pages").waitFor();
+	await relaunchAndExpect(2);
+
+	await phone.button("Add page").click();
+	await phone.pickPhotos(
+		() => phone.button("From photo").click(),
+		...Array(3).fill(await photoOf("lease-page-3")),
+	);
+	await phone
+		.text(/^Done · [345]|^5 of 50/)
+		.first()
+		.waitFor();
+	await relaunchAndExpect("[345]");
+
+	const { bytes } = await saveAndShare(phone);
+	expect((await leasePagesIn(bytes)).slice(0, 3)).toEqual([1, null, 3]);
+});

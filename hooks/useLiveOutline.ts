@@ -25,7 +25,8 @@ export function useLiveOutline(
 
 	useEffect(() => {
 		if (!isLive || !isWanted || hasStopped) return;
-		let isOver = false;
+		const looking = new AbortController();
+		const { signal } = looking;
 		let slowShots = 0;
 		let timer = setTimeout(look, REST_MS);
 
@@ -36,8 +37,9 @@ export function useLiveOutline(
 				const { jpeg, ...photo } = await takePhoto(files, ref.current, {
 					side: PREVIEW_SIDE,
 					silent: true,
+					signal,
 				});
-				if (isOver) return;
+				if (signal.aborted) return;
 				slowShots = Date.now() - start > SLOW_SHOT_MS ? slowShots + 1 : 0;
 				const glance = darkroom.glance(jpeg);
 				report(glance);
@@ -49,7 +51,7 @@ export function useLiveOutline(
 					},
 				);
 			} catch {
-				if (isOver) return;
+				if (signal.aborted) return;
 				slowShots++;
 			}
 			if (slowShots >= SLOW_SHOTS_TO_STOP) setHasStopped(true);
@@ -57,7 +59,7 @@ export function useLiveOutline(
 		}
 
 		return () => {
-			isOver = true;
+			looking.abort();
 			clearTimeout(timer);
 			setSighting(null);
 		};

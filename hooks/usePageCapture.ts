@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Problem, problemCode } from "@/core/problem";
 import type { DraftPage } from "@/db/schema";
 import { addPage } from "@/flows/documents/draft";
-import { KEPT_SIDE, openPhoto, takePhoto } from "@/services/camera/photo";
+import { openPhoto, takeFullPhoto } from "@/services/camera/photo";
 import { showToast } from "@/stores/overlays";
 import { useAction } from "./useAction";
 import { useCamera } from "./useCamera";
@@ -51,10 +51,7 @@ export function usePageCapture({
 	const shoot = useAction(async () => {
 		if (limit === 0) throw new Problem("document_full");
 		if (!camera.ref.current) return;
-		const { jpeg } = await takePhoto(bench.files, camera.ref.current, {
-			side: KEPT_SIDE,
-			silent: false,
-		});
+		const jpeg = await takeFullPhoto(bench.files, camera.ref.current);
 		impactAsync().catch(() => undefined);
 		moveOn([await addPage(bench, jpeg, retakeId)], false);
 	});

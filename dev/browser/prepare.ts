@@ -1,4 +1,5 @@
 import { prepareZXingModule } from "barcode-detector";
+import { ImageManipulator } from "expo-image-manipulator";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 import { TextInput } from "react-native";
 import { installSampleCamera } from "./sample-camera";
@@ -48,6 +49,12 @@ export async function prepareBrowser(): Promise<void> {
 	// react-native-web has only the older name.
 	Object.assign(TextInput.State, {
 		currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+	});
+	// On the web the manipulator keeps a PNG of every image, which `release` does not free.
+	Object.assign(Reflect.get(ImageManipulator.Image, "prototype"), {
+		release(this: { uri: string }): void {
+			URL.revokeObjectURL(this.uri);
+		},
 	});
 	installSampleCamera();
 	await Promise.all([loadCanvasKit(), startFileServer()]);

@@ -9,38 +9,61 @@ import { withTimeout } from "@/utils/timeout";
 /** An upright JPEG without EXIF, so without the place where it was taken. */
 export type Photo = Size & { jpeg: Uint8Array };
 
-/** A sheet that fills three quarters of this is still at 200 dpi. */
-export const KEPT_SIDE = 3200;
+/** A 12 MP photo fits, and so needs no scaling. */
+export const KEPT_SIDE = 4096;
 export const PREVIEW_SIDE = 640;
 /** A camera that closes during a shot may never answer. */
 const SHOT_TIMEOUT_MS = 10_000;
+const AS_JPEG = { imageType: "jpg", quality: 0.9 } as const;
 
 type Source = Parameters<typeof ImageManipulator.manipulate>[0];
+
+interface ShotOptions {
+	side: number;
+	silent: boolean;
+	/** Drops the remaining work on a shot that is no longer wanted. */
+	signal?: AbortSignal;
+}
 
 // iOS refuses a shot while another is under way.
 const oneShotAtATime = createTaskQueue();
 
-export function takePhoto(
+function shoot<Shot>(take: () => Promise<Shot>): Promise<Shot> {
+	return oneShotAtATime(() => withTimeout(take(), SHOT_TIMEOUT_MS));
+}
+
+/** A shot scaled down to `side`, without a full-size file on the way. */
+export async function takePhoto(
 	files: FileService,
 	camera: CameraView,
-	{ side, silent }: { side: number; silent: boolean },
+	{ side, silent, signal }: ShotOptions,
 ): Promise<Photo> {
-	return oneShotAtATime(async () => {
-		const shot = await withTimeout(
-			camera.takePictureAsync({
-				pictureRef: true,
-				imageType: "jpg",
-				shutterSound: !silent,
-			}),
-			SHOT_TIMEOUT_MS,
-		);
-		try {
-			return await toPhoto(files, shot, side);
-		} finally {
-			// expo-camera gives a native reference on phones only.
-			shot.release?.();
-		}
-	});
+	const shot = await shoot(() =>
+		camera.takePictureAsync({
+			...AS_JPEG,
+			pictureRef: true,
+			shutterSound: !silent,
+		}),
+	);
+	// expo-camera gives a native reference on phones only.
+	return toPhoto(files, shot, side, signal).finally(() => shot.release?.());
+}
+
+/** The camera's own JPEG, encoded again only if it exceeds `KEPT_SIDE`. It has no location, but may have an orientation tag. */
+export async function takeFullPhoto(
+	files: FileService,
+	camera: CameraView,
+): Promise<Uint8Array> {
+	const { uri, width, height } = await shoot(() =>
+		camera.takePictureAsync(AS_JPEG),
+	);
+	try {
+		return Math.max(width, height) > KEPT_SIDE
+			? (await toPhoto(files, uri, KEPT_SIDE)).jpeg
+			: await files.read(uri);
+	} finally {
+		await files.remove(uri);
+	}
 }
 
 /** The manipulator also reads HEIC, which Skia does not. */
@@ -71,8 +94,15 @@ async function toPhoto(
 	files: FileService,
 	source: Source,
 	side: number,
+	signal?: AbortSignal,
 ): Promise<Photo> {
-	const { size, bytes } = await reencode(files, source, side, SaveFormat.JPEG);
+	const { size, bytes } = await reencode(
+		files,
+		source,
+		side,
+		SaveFormat.JPEG,
+		signal,
+	);
 	return { ...size, jpeg: bytes };
 }
 
@@ -81,19 +111,21 @@ async function reencode(
 	source: Source,
 	side: number,
 	format: SaveFormat,
+	signal?: AbortSignal,
 ): Promise<{ size: Size; bytes: Uint8Array }> {
 	const context = ImageManipulator.manipulate(source);
 	const held: { release(): void }[] = [context];
 	try {
 		const full = await context.renderAsync();
 		held.push(full);
+		if (signal?.aborted) throw new Error("The shot is no longer wanted.");
 		const size = shrinkTo(full, side);
 		const image =
 			size.width < full.width ? await context.resize(size).renderAsync() : full;
 		if (image !== full) held.push(image);
 		const { uri } = await image.saveAsync({
 			format,
-			compress: 0.9,
+			compress: AS_JPEG.quality,
 		});
 		return {
 			size,

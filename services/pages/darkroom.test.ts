@@ -85,7 +85,7 @@ describe("the printed page", () => {
 	const { svg, corners } = drawScene({
 		above: SHADOW,
 		onSheet:
-			'<rect x="60" y="660" width="200" height="130" fill="#909090"/><path d="M290 700H390" stroke="#c4c4c4" stroke-width="3"/>',
+			'<rect x="60" y="660" width="200" height="130" fill="#909090"/><path d="M290 700H390" stroke="#c4c4c4" stroke-width="3"/><path d="M290 740H390" stroke="#e2e2e4" stroke-width="3"/>',
 	});
 
 	async function print(filter, maxBytes = Infinity) {
@@ -104,12 +104,13 @@ describe("the printed page", () => {
 		};
 	}
 
-	test("Colour whitens lit and shaded paper, and keeps pencil, a stamp and a photo", async () => {
+	test("Colour whitens lit and shaded paper, and keeps pencil, faded print, a stamp and a photo", async () => {
 		const { at } = await print("colour");
 		expect(
 			Math.min(...at(300, 30), ...at(300, 815), ...at(25, 500)),
 		).toBeGreaterThan(248);
 		expect(at(340, 700)[1]).toBeLessThan(215);
+		expect(at(340, 740)[1]).toBeLessThan(246);
 		expect(at(470, 682)[0] - at(470, 682)[1]).toBeGreaterThan(150);
 		expect(Math.abs(at(160, 725)[1] - 0x90)).toBeLessThan(35);
 	});

@@ -13,6 +13,7 @@ import {
 /**
  * Shader expressions of `even`, the colour as a share of the bare paper's, and of `grey`.
  * `deepen` makes paper white and darkens everything else, so faint pencil gains contrast.
+ * Only shades above 0.97 count as paper, since faded till print is hardly darker.
  */
 const TONES = {
 	colour: "deepen(even)",
@@ -25,7 +26,7 @@ function shaderSource(tone: string): string {
 		uniform shader page;
 		uniform shader lighting;
 		half3 deepen(half3 shade) {
-			half3 level = saturate((shade - 0.1) / 0.83);
+			half3 level = saturate((shade - 0.1) / 0.87);
 			return level * (0.5 + 0.5 * level);
 		}
 		half4 main(float2 at) {

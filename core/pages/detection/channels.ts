@@ -54,8 +54,8 @@ function lightest(values: Int16Array, step: number): Int16Array {
 	for (let i = step, end = values.length - step; i < end; i++) {
 		const before = values[i - step];
 		const after = values[i + step];
-		const neighbour = before > after ? before : after;
-		if (neighbour > values[i]) result[i] = neighbour;
+		if (before > result[i]) result[i] = before;
+		if (after > result[i]) result[i] = after;
 	}
 	return result;
 }
@@ -65,8 +65,8 @@ function darkest(values: Int16Array, step: number): Int16Array {
 	for (let i = step, end = values.length - step; i < end; i++) {
 		const before = values[i - step];
 		const after = values[i + step];
-		const neighbour = before < after ? before : after;
-		if (neighbour < values[i]) result[i] = neighbour;
+		if (before < result[i]) result[i] = before;
+		if (after < result[i]) result[i] = after;
 	}
 	return result;
 }
