@@ -99,7 +99,7 @@ const BLANK_COST = 0.25;
 
 type Verdict = {
 	corners: Quad;
-	/** Orders the outlines of one photo. Larger and more central ones come first. */
+	/** Orders the outlines of one photo. Larger, surer and more central ones come first. */
 	rank: number;
 	/** From 0 to 1, whatever the size: how much the outline looks like paper. */
 	certainty: number;
@@ -133,10 +133,11 @@ function judge(channels: Channels, outline: Outline): Verdict {
 		contrast *
 		(1 - OFF_CENTRE_COST * offCentre ** 2) *
 		(1 - BLANK_COST * blankness);
+	const certainty = strength / perimeter;
 	return {
 		corners,
-		rank: strength,
-		certainty: strength / perimeter,
+		rank: strength * Math.cbrt(certainty),
+		certainty,
 		shape: seen.length === 4 ? "closed" : "open",
 	};
 }
