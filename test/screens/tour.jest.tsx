@@ -13,7 +13,12 @@ import { App } from "@/app/app";
 import { queryClient } from "@/config/query-client";
 import { insertItem } from "@/db/items";
 import { createNodeFiles, nodeSqlite } from "@/dev/node-storage";
-import { signedInSession } from "@/stores/session";
+import {
+	DEFAULT_PREFERENCES,
+	writeAccountSettings,
+} from "@/stores/account-settings";
+import { useDevice } from "@/stores/device";
+import { setSession, signedInSession } from "@/stores/session";
 import { insertDocumentAndDraft, scanRecord } from "../support/records";
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -155,4 +160,22 @@ test("every screen renders, from the first launch to deleting the account", asyn
 	await tapLabelled("Delete account");
 	await tap("Delete for good");
 	expect(await see(/Your account and its data are deleted/)).toBeOnTheScreen();
+});
+
+test("a failed launch offers Retry, and a paywall with no store says so", async () => {
+	user.entitlement = "none";
+	writeAccountSettings({ user, preferences: DEFAULT_PREFERENCES });
+	useDevice.setState({ language: "en", signedInAccountId: user.id });
+	setSession({ status: "starting" });
+	const read = jest
+		.fn()
+		.mockRejectedValueOnce(new Error("The keychain is locked"))
+		.mockResolvedValue("token");
+	// React logs each error that a boundary catches.
+	jest.spyOn(console, "error").mockImplementation();
+
+	render(<App services={{ ...services, billing: null, keychain: { read } }} />);
+	await see("Something went wrong");
+	await tap("Retry");
+	expect(await see("No store is connected")).toBeOnTheScreen();
 });
