@@ -28,6 +28,24 @@ export function splitFields(body: string): string[] {
 	return fields.map((parts) => parts.join(";"));
 }
 
+/**
+ * Hand-made Wi-Fi codes part their fields with line breaks, commas or spaces. Names hold the last
+ * two as well, so those count only where they would bury the password in another field.
+ */
+export function withWifiSemicolons(text: string): string {
+	const isInLines = /[\r\n][ \t]*[TSPH]:/i.test(text);
+	const buriesPassword =
+		/[\s,]P:/i.test(text) && !/(?:WIFI:|;)\s*P:/i.test(text);
+	if (!isInLines && !buriesPassword) return text;
+	return text.replace(/\\\S|;\s*|([\s,]+)/g, (match, gap, at) => {
+		const next = text.slice(at + match.length);
+		const endsField = /[\r\n]/.test(match)
+			? KEY.test(next) || next.startsWith(";")
+			: /^[TSPH]:/i.test(next);
+		return gap && endsField ? ";" : match;
+	});
+}
+
 /** A backslash before a letter or digit escapes nothing, and is part of the value. */
 export function withoutEscapes(value: string): string {
 	return value.replace(/\\([^a-z0-9])/gi, "$1");

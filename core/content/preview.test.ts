@@ -235,6 +235,21 @@ describe("titles and masks", () => {
 		expect(maskSecrets(raw)).not.toMatch(/hunter|2/);
 	});
 
+	test.each(["\n", "\r\n", "\r", " \n ", ";\n", "\t", ",", ", ", " "])(
+		"Wi-Fi fields parted by %j read like a clean code's",
+		(gap) => {
+			for (const end of ["", ";;", "\n", "\n;;"]) {
+				const raw = `WIFI:${["T:WPA", "S:Flat A:1", "P:hunter 2"].join(gap)}${end}`;
+				expect(previewCode(raw).fields).toMatchObject({
+					security: "WPA",
+					password: "hunter 2",
+				});
+				expect(scanTitle(raw)).toBe("Flat A:1");
+				expect(maskSecrets(raw)).not.toMatch(/hunter|2/);
+			}
+		},
+	);
+
 	test("a long host keeps its end, and long text its start", () => {
 		expect(scanTitle(`https://${"bank.".repeat(30)}trap.test/x`)).toBe(
 			"…trap.test",

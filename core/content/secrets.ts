@@ -1,5 +1,5 @@
 import { percentDecoded } from "@/core/links/percent";
-import { splitFields } from "./keyed-fields";
+import { splitFields, withWifiSemicolons } from "./keyed-fields";
 import { trimmed } from "./trimmed";
 import { splitOnce } from "./uri";
 
@@ -10,7 +10,7 @@ export const MASK = "••••••••";
 export function maskSecrets(raw: string): string {
 	const text = trimmed(raw);
 	if (/^WIFI:/i.test(text)) {
-		const [prefix, body] = splitOnce(raw, ":");
+		const [prefix, body] = splitOnce(withWifiSemicolons(raw), ":");
 		const parts = splitFields(body).map((part) =>
 			part.replace(/^(\s*P:)[\s\S]+/i, `$1${MASK}`),
 		);

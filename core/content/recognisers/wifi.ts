@@ -1,6 +1,10 @@
 // WIFI:T:WPA;S:name;P:password;H:true;; with the fields in any order.
 import { warningsFrom } from "@/core/links/reasons";
-import { readKeyedFields, withoutEscapes } from "../keyed-fields";
+import {
+	readKeyedFields,
+	withoutEscapes,
+	withWifiSemicolons,
+} from "../keyed-fields";
 import type { Recognised } from "../types";
 
 /** Quotes around a value that looks like hex only mark it as text. */
@@ -15,7 +19,7 @@ function securityOf(type: string, password: string): string {
 
 export function recogniseWifi(text: string): Recognised | null {
 	if (!/^WIFI:/i.test(text)) return null;
-	const { written, first } = readKeyedFields(text);
+	const { written, first } = readKeyedFields(withWifiSemicolons(text));
 	const password = unquoted(written("P")[0]);
 	const security = securityOf(first("T").trim(), password);
 	return {
