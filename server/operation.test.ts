@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { request as httpRequest } from "node:http";
 import { connect, createServer } from "node:net";
 import { createInterface } from "node:readline";
 import { expect, onTestFinished, test } from "vitest";
@@ -103,6 +104,31 @@ test("two processes start together on an empty database, act as one and stop cle
 	for (const child of processes) {
 		child.kill("SIGTERM");
 		expect(await once(child, "exit")).toEqual([0, null]);
+	}
+});
+
+test("a body that says it is too long is refused before it arrives", async () => {
+	const backend = await startTestBackend();
+	onTestFinished(backend.stop);
+	const { token } = await backend.signInSubscriber();
+	for (const [path, type] of [
+		["/auth/email", "application/json"],
+		["/delete-account/email", "application/x-www-form-urlencoded"],
+		["/ai/ask", "application/json"],
+		["/ai/card", "image/jpeg"],
+	]) {
+		const upload = httpRequest(backend.serverUrl + path, {
+			method: "POST",
+			headers: {
+				Authorization: `Bearer ${token}`,
+				"Content-Type": type,
+				"Content-Length": 1e8,
+			},
+		});
+		upload.flushHeaders();
+		const [reply] = await once(upload, "response");
+		reply.destroy();
+		expect(reply.statusCode).toBe(413);
 	}
 });
 

@@ -8,13 +8,14 @@ import {
 } from "@/contract/assistant";
 import { requireSubscriber } from "../auth/sessions";
 import type { Context } from "../context";
+import { bodyUpTo } from "../http/bodies";
 import { parseRequest } from "../http/refusal";
 import { answerByItself } from "./built-in-answerer";
 import { answerByModel } from "./model-answerer";
 import { reply } from "./reply";
 
 const receiveQuestion = promisify(
-	express.json({ limit: MAX_ASK_BYTES, inflate: false }),
+	bodyUpTo(MAX_ASK_BYTES, (limit) => express.json({ limit, inflate: false })),
 );
 
 function notingUnseenItems(

@@ -3,10 +3,13 @@ import express, { Router } from "express";
 import { cardQuerySchema, MAX_CARD_BYTES } from "@/contract/card";
 import { requireSubscriber } from "../auth/sessions";
 import type { Context } from "../context";
+import { bodyUpTo } from "../http/bodies";
 import { parseRequest, Refusal } from "../http/refusal";
 
 const receivePicture = promisify(
-	express.raw({ type: "image/*", limit: MAX_CARD_BYTES, inflate: false }),
+	bodyUpTo(MAX_CARD_BYTES, (limit) =>
+		express.raw({ type: "image/*", limit, inflate: false }),
+	),
 );
 
 export function cardRoutes({ db, limits, cardReader }: Context): Router {
