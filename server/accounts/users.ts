@@ -84,6 +84,18 @@ export async function upsertUser(
 	return id;
 }
 
+/** The stored token is dead if its owner has ended the link at Apple since, so the newest is the one to revoke. */
+export async function keepAppleToken(
+	db: Queries,
+	{ providerId, encryptedAppleToken }: Identity,
+): Promise<void> {
+	if (!encryptedAppleToken) return;
+	await db
+		.update(users)
+		.set({ encryptedAppleToken })
+		.where(eq(users.providerId, providerId));
+}
+
 export async function setLocale(
 	db: Queries,
 	id: string,

@@ -249,3 +249,20 @@ test("Apple's token is kept encrypted, and revoked after deletion even if Apple 
 		aud: world.issuer,
 	});
 });
+
+test("signing in to the deletion page replaces the Apple token that deletion revokes", async () => {
+	await signIn("apple", { sub: "relinked" });
+	const stored = async () =>
+		(
+			await world.sql(
+				"select encrypted_apple_token as token from users where provider_id = 'apple:relinked'",
+			)
+		)[0].token;
+	const before = await stored();
+	const { code } = await visit("apple", { sub: "relinked" });
+	await world.api.get("/delete-account/signed-in", {
+		params: { code },
+		headers: { Cookie: `quadrel_verifier=${VERIFIER}` },
+	});
+	expect([before, null]).not.toContain(await stored());
+});

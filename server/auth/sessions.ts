@@ -11,16 +11,34 @@ import { randomToken, sha256 } from "../secrets";
 /** A session ends after this long without use. */
 export const SESSION_DAYS = 90;
 
-export async function openSession(
+const CONFIRM_MINUTES = 15;
+/** Marks the deletion page's sessions. No random token has a dot. */
+const CONFIRMING = "confirm.";
+
+async function storeSession(
 	db: Queries,
 	userId: string,
-	expiresAt: SQL = fromNow(SESSION_DAYS, "days"),
+	token: string,
+	expiresAt: SQL,
 ): Promise<string> {
-	const token = randomToken();
 	await db
 		.insert(sessions)
 		.values({ tokenHash: sha256(token), userId, expiresAt });
 	return token;
+}
+
+export function openSession(db: Queries, userId: string): Promise<string> {
+	return storeSession(db, userId, randomToken(), fromNow(SESSION_DAYS, "days"));
+}
+
+/** A short session for the deletion page, which the API refuses and nothing renews. */
+export function openConfirmation(db: Queries, userId: string): Promise<string> {
+	return storeSession(
+		db,
+		userId,
+		CONFIRMING + randomToken(),
+		fromNow(CONFIRM_MINUTES, "minutes"),
+	);
 }
 
 export async function endSession(db: Queries, token: string): Promise<void> {
@@ -33,7 +51,7 @@ export async function endSession(db: Queries, token: string): Promise<void> {
 
 export function bearerToken(request: Request): string {
 	const token = request.get("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
-	if (!token) throw new Refusal("unauthorized");
+	if (!token || token.startsWith(CONFIRMING)) throw new Refusal("unauthorized");
 	return token;
 }
 
@@ -51,7 +69,7 @@ export async function userOfSession(db: Queries, token: string): Promise<User> {
 	if (rows.length === 0) throw new Refusal("unauthorized");
 	const user = toUser(rows);
 	if (!user) throw new Refusal("account_deleted");
-	if (rows[0].dueForRenewal) {
+	if (rows[0].dueForRenewal && !token.startsWith(CONFIRMING)) {
 		await db
 			.update(sessions)
 			.set({ expiresAt: fromNow(SESSION_DAYS, "days") })

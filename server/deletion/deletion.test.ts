@@ -1,7 +1,11 @@
 import { type Browser, chromium } from "@playwright/test";
 import pg from "pg";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { startTestBackend, type TestBackend } from "@/dev/backend/test-backend";
+import {
+	apiOf,
+	startTestBackend,
+	type TestBackend,
+} from "@/dev/backend/test-backend";
 import { chromiumLaunchOptions } from "@/dev/chromium";
 
 let backend: TestBackend;
@@ -107,9 +111,16 @@ test("the web page deletes after an e-mail sign-in and a confirmation", async ()
 	await submit("Code", (await backend.inbox())[0].text.match(/\d{6}/)[0]);
 	await page.getByText("Delete this account?").waitFor();
 	expect((await api.get("/me")).status).toBe(200);
+	const token = await page.locator("[name=token]").first().inputValue();
+	expect((await apiOf(backend.serverUrl, token).get("/me")).status).toBe(401);
 	await page.getByRole("button", { name: "Delete account" }).click();
 	await page.getByText("Your account is deleted").waitFor();
 	expect((await api.get("/me")).data.error.code).toBe("account_deleted");
+	expect(
+		await backend.sql(
+			"select 1 from sessions where expires_at < now() + interval '15 minutes'",
+		),
+	).toHaveLength(1);
 });
 
 test.each(["Apple", "Google"])(

@@ -8,7 +8,7 @@ import {
 	signInEmailSchema,
 } from "@/contract/auth";
 import { LANGUAGES, languageSchema } from "@/contract/languages";
-import { findUserByIdentity } from "../accounts/users";
+import { findUserByIdentity, keepAppleToken } from "../accounts/users";
 import { redeemEmailCode, sendEmailCode } from "../auth/email-codes";
 import type { Identity } from "../auth/identity";
 import { availableMethods } from "../auth/methods";
@@ -17,9 +17,8 @@ import {
 	FLOW_MINUTES,
 	redeemSignInToken,
 } from "../auth/provider-flows";
-import { endSession, openSession, userOfSession } from "../auth/sessions";
+import { endSession, openConfirmation, userOfSession } from "../auth/sessions";
 import type { Context } from "../context";
-import { fromNow } from "../database/time";
 import { formBody } from "../http/bodies";
 import { parseRequest, Refusal } from "../http/refusal";
 import { limitSignIns } from "../limits/limit-sign-ins";
@@ -35,7 +34,6 @@ import {
 	signInView,
 } from "./views";
 
-const CONFIRM_MINUTES = 15;
 const VERIFIER_COOKIE = "quadrel_verifier";
 
 const emailFormSchema = z.object({ email: z.string() });
@@ -48,11 +46,10 @@ async function viewAfterSignIn(
 	identity: Identity,
 ): Promise<string> {
 	const user = await findUserByIdentity(db, identity);
-	if (user)
-		return confirmView(
-			user,
-			await openSession(db, user.id, fromNow(CONFIRM_MINUTES, "minutes")),
-		);
+	if (user) {
+		await keepAppleToken(db, identity);
+		return confirmView(user, await openConfirmation(db, user.id));
+	}
 	await queueRevocation(db, identity);
 	return noAccountView();
 }
