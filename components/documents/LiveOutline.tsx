@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import Animated, {
 	useAnimatedProps,
 	useSharedValue,
@@ -16,6 +16,15 @@ const GLIDE = { duration: 220 };
 
 function coordinates({ corners, photo }: Sighting, view: Size): number[] {
 	return throughCover(corners, photo, view).flatMap(({ x, y }) => [x, y]);
+}
+
+/** A phone held sideways turns its shots, though not the upright screen, and does not say which way. */
+function isTurned({ photo }: Sighting, view: Size): boolean {
+	return (
+		Platform.OS !== "web" &&
+		photo.width > photo.height &&
+		view.width < view.height
+	);
 }
 
 function Outline({
@@ -57,7 +66,9 @@ export function LiveOutline({
 			style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}
 			onLayout={(event) => setView(event.nativeEvent.layout)}
 		>
-			{sighting && view && <Outline sighting={sighting} view={view} />}
+			{sighting && view && !isTurned(sighting, view) && (
+				<Outline sighting={sighting} view={view} />
+			)}
 		</View>
 	);
 }
