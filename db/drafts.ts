@@ -31,10 +31,10 @@ export async function updateDraft(
 
 /** Puts the page at its `position`, or last if there are fewer pages. */
 export async function insertPage(orm: Orm, page: DraftPage): Promise<void> {
-	if ((await orm.$count(draftPages)) >= MAX_PAGES)
-		throw new Problem("document_full");
-	await orm.insert(draftPages).values(page);
-	await movePage(orm, page.id, page.position);
+	const count = await orm.$count(draftPages);
+	if (count >= MAX_PAGES) throw new Problem("document_full");
+	await orm.insert(draftPages).values({ ...page, position: count });
+	if (page.position < count) await movePage(orm, page.id, page.position);
 }
 
 export async function updatePage(

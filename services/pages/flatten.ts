@@ -18,11 +18,7 @@ export function flatten(
 	);
 	const source =
 		scale < 0.5
-			? shrink(
-					drawing,
-					photo,
-					1.2 * scale * Math.max(photo.width(), photo.height()),
-				)
+			? shrink(drawing, photo, scale * Math.max(photo.width(), photo.height()))
 			: photo;
 	return paintImage(drawing, size, (canvas) => {
 		canvas.concat(quadToRectangle(uprightCorners(crop, sizeOf(source)), size));
