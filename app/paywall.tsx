@@ -1,7 +1,7 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { LegalLinks } from "@/components/account/LegalLinks";
 import { PlanPicker } from "@/components/account/PlanPicker";
 import { Logo } from "@/components/ui/Logo";
@@ -19,19 +19,22 @@ import { useAction } from "@/hooks/useAction";
 import { useServices } from "@/hooks/useServices";
 
 const BENEFIT_ICONS = { ...ITEM_ICONS, scan: ShieldCheck };
+/** A shorter screen needs the room to show the renewal terms with the button. */
+const HEIGHT_FOR_LOGO = 700;
 
 export function PaywallScreen({
 	navigation,
 }: ScreenProps<"paywall">): ReactNode {
 	const { t } = useTranslation();
 	const services = useServices();
+	const { height } = useWindowDimensions();
 	const restore = useAction(() => restorePurchase(services));
 	const leave = useAction(() => signOut(services));
 
 	return (
 		<Screen>
 			<View style={tw`grow gap-3 pt-4`}>
-				<Logo size={48} />
+				{height >= HEIGHT_FOR_LOGO && <Logo size={48} />}
 				<Text role="heading" variant="title" style={tw`mt-2`}>
 					{t("paywall.title")}
 				</Text>

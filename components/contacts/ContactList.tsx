@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
+import Share2 from "lucide-react-native/icons/share-2";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
@@ -67,8 +68,11 @@ export function ContactList({
 						label={t("contacts.select_all")}
 						onPress={selectAll.run}
 					/>
-					<TextButton
+					<IconButton
+						icon={Share2}
+						color="link"
 						label={t("contacts.export")}
+						style={tw`-mx-2.5 size-11`}
 						disabled={selection.size === 0}
 						onPress={() => setExportScope({ ids: [...selection] })}
 					/>

@@ -29,6 +29,7 @@ export function Text({
 	return (
 		<NativeText
 			maxFontSizeMultiplier={2}
+			lineBreakStrategyIOS="hangul-word"
 			style={[
 				type,
 				{

@@ -40,7 +40,7 @@ export async function tourAssistant({ phone, words, look }: Tour) {
 	await phone.tab(common.tabs.assistant).click();
 	await look("assistant-empty", phone.text(assistant.empty_title));
 	await phone.button(assistant.examples.trade).click();
-	await look("assistant", phone.button("Amara Okafor"));
+	await look("assistant", phone.button(/Amara Okafor/));
 	await phone.setOffline(true);
 	await look("assistant-offline", phone.text(assistant.offline));
 	await phone.setOffline(false);

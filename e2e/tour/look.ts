@@ -45,6 +45,7 @@ async function findBarriers() {
 	const { violations } = await window.axe.run({
 		resultTypes: ["violations"],
 		preload: false,
+		selectors: false,
 	});
 	return violations
 		.filter(({ impact }) => impact === "serious" || impact === "critical")

@@ -1,7 +1,7 @@
 import type { Section } from "../translated";
 
 export const paywall: Section<"paywall"> = {
-	title: "كل ما تمسحه في مكان واحد",
+	title: "كل ما تمسحه\nفي مكان واحد",
 	benefits: {
 		scan: "اعرف وجهة الرابط قبل فتحه",
 		contact: "بطاقات العمل تصبح جهات اتصال",

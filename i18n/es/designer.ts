@@ -58,7 +58,7 @@ export const designer: Section<"designer"> = {
 	remove_logo: "Quitar logo",
 	test_scan: {
 		running: "Probando la lectura…",
-		passed: "Prueba de lectura superada",
+		passed: "Se lee correctamente",
 		failed:
 			"La prueba de lectura falló. Usa colores más intensos o formas cuadradas.",
 		unavailable: "No se pudo probar la lectura",

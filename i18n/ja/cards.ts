@@ -1,7 +1,7 @@
 import type { Section } from "../translated";
 
 export const cards: Section<"cards"> = {
-	hint: "名刺を枠に合わせてください",
+	hint: "名刺を枠に合わせて撮影",
 	review: "名刺を確認",
 	photo: "名刺の写真",
 	reading: "名刺を読み取り中… 画面を離れても自動で入力されます。",

@@ -30,7 +30,7 @@ export const common: Section<"common"> = {
 		scan: "スキャン",
 		create: "作成",
 		library: "ライブラリ",
-		assistant: "アシスタント",
+		assistant: "チャット",
 		profile: "マイページ",
 	},
 	items: {

@@ -12,13 +12,13 @@ export const paywall: Section<"paywall"> = {
 	yearly: {
 		name: "年額",
 		billed: "毎年のお支払い",
-		billed_after_trial: "その後は毎年のお支払い",
+		billed_after_trial: "以降は毎年お支払い",
 		renewal: "ストアで解約するまで、年額{{price}}で自動更新されます。",
 	},
 	monthly: {
 		name: "月額",
 		billed: "毎月のお支払い",
-		billed_after_trial: "その後は毎月のお支払い",
+		billed_after_trial: "以降は毎月お支払い",
 		renewal: "ストアで解約するまで、月額{{price}}で自動更新されます。",
 	},
 	days_free_other: "{{count, number}}日間無料",

@@ -6,7 +6,7 @@ export const settings: Section<"settings"> = {
 	manage_subscription: "サブスクリプションを管理",
 	trial_until: "{{date}}まで無料体験",
 	active_until: "{{date}}まで有効",
-	consent: "名刺の読み取りとアシスタント",
+	consent: "名刺の読み取りとチャット",
 	consent_on:
 		"名刺の写真、質問、項目の要約がQuadrelのサーバーに送信されることがあります。",
 	consent_off: "ライブラリの内容は送信されません。",

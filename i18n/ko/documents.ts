@@ -54,7 +54,7 @@ export const documents: Section<"documents"> = {
 	},
 	used: "{{number, number}}/{{limit, number}}페이지",
 	drag_hint: "길게 눌러 페이지 이동",
-	page: "{{number, number}}페이지",
+	page: "페이지 {{number, number}}",
 	page_to_check: "페이지 {{number, number}}, 확인 필요: 모서리가 불분명함",
 	page_of: "{{number, number}}/{{total, number}}페이지",
 	check: "확인 필요",

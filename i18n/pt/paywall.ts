@@ -1,7 +1,7 @@
 import type { Section } from "../translated";
 
 export const paywall: Section<"paywall"> = {
-	title: "Tudo o que você escaneia\nem um só lugar",
+	title: "Todas as leituras\nem um só lugar",
 	benefits: {
 		scan: "Veja aonde um link leva antes de abrir",
 		contact: "Cartões de visita viram contatos",

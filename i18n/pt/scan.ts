@@ -1,7 +1,7 @@
 import type { Section } from "../translated";
 
 export const scan: Section<"scan"> = {
-	hint: "Aponte para um QR code ou código de barras",
+	hint: "Aponte para um código QR ou de barras",
 	zoom: "Zoom",
 	batch: "Leitura contínua",
 	batch_hint: "Escaneie um código após o outro",
