@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { type ColorName, colors, tw } from "@/constants/theme";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { UserText } from "./UserText";
 
 interface ActionRowProps extends Omit<TouchableProps, "onPress"> {
 	icon: LucideIcon;
@@ -33,9 +34,9 @@ export function ActionRow({
 			<View style={tw`flex-1`}>
 				<Text color={color}>{label}</Text>
 				{detail ? (
-					<Text variant="small" color="muted">
+					<UserText variant="small" color="muted">
 						{detail}
-					</Text>
+					</UserText>
 				) : null}
 			</View>
 			{end}

@@ -81,6 +81,7 @@ export async function tourDocuments(tour: Tour) {
 	await phone.button(like(documents.page)).first().click();
 	await look("page-menu", phone.button(documents.move_later));
 	await phone.button(documents.adjust_corners).click();
+	await phone.page.locator("[role=dialog]").waitFor({ state: "detached" });
 	await look("corners", phone.button(documents.corners.top_left));
 	await phone.button(common.close).click();
 
