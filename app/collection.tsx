@@ -1,13 +1,10 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Folder from "lucide-react-native/icons/folder";
-import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import Share2 from "lucide-react-native/icons/share-2";
-import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { CollectionNameForm } from "@/components/collections/CollectionNameForm";
 import { ExportSheet } from "@/components/contacts/ExportSheet";
 import { ItemList } from "@/components/library/ItemList";
@@ -16,6 +13,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
+import { MoreMenu } from "@/components/ui/MoreMenu";
 import { Screen } from "@/components/ui/Screen";
 import { Sheet } from "@/components/ui/Sheet";
 import type { ScreenProps } from "@/config/routes";
@@ -94,29 +92,19 @@ export function CollectionScreen({
 					/>
 				)}
 			/>
-			<Sheet open={sheet === "menu"} onClose={closeSheet} title={name}>
-				<View>
-					<ActionRow
-						icon={Pencil}
-						label={t("common.rename")}
-						onPress={() => setSheet("rename")}
-					/>
-					<ActionRow
-						icon={Share2}
-						label={t("contacts.export_contacts")}
-						onPress={() => setSheet("export")}
-					/>
-					<ActionRow
-						icon={Trash}
-						color="danger"
-						label={t("common.delete")}
-						onPress={() => {
-							closeSheet();
-							remove.run();
-						}}
-					/>
-				</View>
-			</Sheet>
+			<MoreMenu
+				open={sheet === "menu"}
+				title={name}
+				onClose={closeSheet}
+				onRename={() => setSheet("rename")}
+				onDelete={remove.run}
+			>
+				<ActionRow
+					icon={Share2}
+					label={t("contacts.export_contacts")}
+					onPress={() => setSheet("export")}
+				/>
+			</MoreMenu>
 			<Sheet
 				open={sheet === "rename"}
 				onClose={closeSheet}

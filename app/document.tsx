@@ -1,19 +1,17 @@
 import { FlashList } from "@shopify/flash-list";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Pencil from "lucide-react-native/icons/pencil";
 import Share2 from "lucide-react-native/icons/share-2";
-import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AddToCollectionRow } from "@/components/collections/CollectionPicker";
 import { RenameForm } from "@/components/documents/RenameForm";
 import { SavedPage } from "@/components/documents/SavedPage";
-import { ActionRow } from "@/components/ui/ActionRow";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { Loading } from "@/components/ui/Loading";
+import { MoreMenu } from "@/components/ui/MoreMenu";
 import { Screen } from "@/components/ui/Screen";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
@@ -102,24 +100,13 @@ function DocumentDetail({ record }: { record: DocumentRecord }): ReactNode {
 					/>
 				)}
 			/>
-			<Sheet open={sheet === "menu"} onClose={closeSheet} title={title}>
-				<View>
-					<ActionRow
-						icon={Pencil}
-						label={t("common.rename")}
-						onPress={() => setSheet("rename")}
-					/>
-					<ActionRow
-						icon={Trash}
-						color="danger"
-						label={t("common.delete")}
-						onPress={() => {
-							closeSheet();
-							remove.run();
-						}}
-					/>
-				</View>
-			</Sheet>
+			<MoreMenu
+				open={sheet === "menu"}
+				title={title}
+				onClose={closeSheet}
+				onRename={() => setSheet("rename")}
+				onDelete={remove.run}
+			/>
 			<Sheet
 				open={sheet === "rename"}
 				onClose={closeSheet}
